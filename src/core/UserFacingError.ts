@@ -1,0 +1,18 @@
+/** An error whose message is written for the user and is displayed verbatim. */
+export class UserFacingError extends Error {
+  override name = 'UserFacingError';
+}
+
+const STORAGE_FULL_PATTERN =
+  /SQLITE_FULL|disk is full|ENOSPC|no space left|out of space/i;
+
+/** Returns text that is safe to display; other errors' messages may be technical or hold secrets. */
+export function getUserMessage(error: unknown): string {
+  if (error instanceof UserFacingError) {
+    return error.message;
+  }
+  if (STORAGE_FULL_PATTERN.test(String(error))) {
+    return 'Your device is out of storage. Free up some space and try again.';
+  }
+  return 'Something went wrong. Please try again.';
+}
