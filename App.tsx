@@ -1,0 +1,62 @@
+// The provider stack. An entry point passes in the device's services.
+import { PortalProvider } from '@gorhom/portal';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { AppErrorBoundary } from './src/components/AppErrorBoundary';
+import { DialogProvider } from './src/components/DialogProvider';
+import { ModalBackground } from './src/components/ModalBackground';
+import { ToastProvider } from './src/components/ToastProvider';
+import { PreferencesProvider } from './src/context/PreferencesProvider';
+import { createQueryClient } from './src/context/queryClient';
+import { ServicesContext } from './src/context/ServicesContext';
+import { ThemeProvider } from './src/context/ThemeContext';
+import type { DeviceServices } from './src/device/DeviceServices';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { ThemedNavigationContainer } from './src/navigation/ThemedNavigationContainer';
+
+export function App({ services }: { services: DeviceServices }): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ServicesContext value={services}>
+            <QueryClientProvider client={queryClient}>
+              <PreferencesProvider>
+                <ThemeProvider>
+                  <AppErrorBoundary>
+                    <ToastProvider>
+                      <DialogProvider>
+                        <LibraryApp />
+                      </DialogProvider>
+                    </ToastProvider>
+                  </AppErrorBoundary>
+                </ThemeProvider>
+              </PreferencesProvider>
+            </QueryClientProvider>
+          </ServicesContext>
+        </SafeAreaProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Everything that needs the open library. */
+function LibraryApp(): ReactElement {
+  return (
+    <ThemedNavigationContainer>
+      {/* Sheets render here, so they reach only the providers above. */}
+      <PortalProvider>
+        <ModalBackground>
+          <RootNavigator />
+        </ModalBackground>
+      </PortalProvider>
+    </ThemedNavigationContainer>
+  );
+}

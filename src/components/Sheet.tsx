@@ -1,0 +1,209 @@
+// Presents a bottom sheet. SheetContent lays out what is inside it.
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import {
+  memo,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook } from '../context/ThemeContext';
+import { useBackButton } from '../hooks/useBackButton';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { MAX_CONTENT_WIDTH, RADIUS, SHADOWS, SPACING } from '../theme/layout';
+import { useModalRegistration } from './ModalBackground';
+import { SheetContext } from './SheetContext';
+
+export interface SheetVisibilityProps {
+  isOpen: boolean;
+  /** Must close the sheet: it is also called after the user has dragged it off the screen. */
+  onClose(): void;
+}
+
+interface SheetProps extends SheetVisibilityProps {
+  /** A number is the height in points above the bottom inset, at the default text size. */
+  height?: 'medium' | 'tall' | number;
+  /** A non-modal sheet has no backdrop, so the screen behind it stays usable. */
+  isModal?: boolean;
+  /**
+   * Mounted anew on each opening, in a portal at the app's root. Keep a text input's state inside
+   * these children: state above the portal reaches the input a render late and moves its caret.
+   */
+  children: ReactNode;
+}
+
+const NAMED_HEIGHTS = { medium: '72%', tall: '100%' };
+const ANIMATION_CONFIG = { duration: 220 };
+
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { isOpen, onClose, isModal = true } = props;
+  const sheetId = useId();
+  const [wasOpen, setWasOpen] = useState(false);
+  const [openingCount, setOpeningCount] = useState(0);
+  const [isMounted, setIsMounted] = useState(false);
+  useBackButton(isOpen, onClose);
+  useModalRegistration(isOpen && isModal);
+
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) {
+      setIsMounted(true);
+      setOpeningCount(openingCount + 1);
+    }
+  }
+
+  useEffect(() => {
+    if (isOpen || !isMounted) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => setIsMounted(false),
+      ANIMATION_CONFIG.duration,
+    );
+    return () => clearTimeout(timer);
+  }, [isOpen, isMounted]);
+
+  return isMounted ? (
+    <Portal>
+      <SheetPanel key={`${sheetId}-${openingCount}`} {...props} />
+    </Portal>
+  ) : null;
+}
+
+function SheetPanel({
+  isOpen,
+  onClose,
+  height = 'medium',
+  isModal = true,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const sheetRef = useRef<BottomSheet>(null);
+  const { width, height: windowHeight, fontScale } = useWindowDimensions();
+  const topInset = useSafeAreaInsets().top + SPACING.md;
+  const bottomInset = useBottomInset();
+  const snapPoint =
+    typeof height === 'number'
+      ? Math.min(
+          height * Math.max(fontScale, 1) + bottomInset,
+          windowHeight - topInset,
+        )
+      : NAMED_HEIGHTS[height];
+
+  useEffect(() => {
+    if (!isOpen) {
+      sheetRef.current?.forceClose();
+    }
+    if (isModal) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen, isModal]);
+
+  return (
+    <>
+      <BottomSheet
+        ref={sheetRef}
+        snapPoints={[snapPoint]}
+        topInset={topInset}
+        animationConfigs={ANIMATION_CONFIG}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        enablePanDownToClose
+        // Only the handle drags, so ordinary scroll views and lists work inside.
+        enableContentPanningGesture={false}
+        keyboardBlurBehavior="restore"
+        onClose={isOpen ? onClose : undefined}
+        backdropComponent={isModal ? SheetBackdrop : undefined}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        style={{
+          marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2),
+        }}
+      >
+        <SheetContext value={{ onClose, isModal }}>
+          <View
+            aria-hidden={!isOpen}
+            style={[styles.content, { paddingBottom: bottomInset }]}
+          >
+            <Freezable isFrozen={!isOpen}>{children}</Freezable>
+          </View>
+        </SheetContext>
+      </BottomSheet>
+      {/* Absorbs the second tap of a double tap while the sheet closes. */}
+      {!isOpen && (
+        <View
+          onStartShouldSetResponder={() => true}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
+  );
+}
+
+/** Keeps the last children during the closing animation, when their data may already be gone. */
+const Freezable = memo(
+  ({ children }: PropsWithChildren<{ isFrozen: boolean }>) => children,
+  (_previousProps, nextProps) => nextProps.isFrozen,
+);
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  content: { flex: 1 },
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    boxShadow: SHADOWS.overlay,
+  },
+  handleArea: { alignItems: 'center', paddingVertical: SPACING.sm },
+  handle: {
+    width: 36,
+    height: 5,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.controlOutline,
+    opacity: 0.5,
+  },
+}));

@@ -1,0 +1,16 @@
+import { createRequiredContext } from './createRequiredContext';
+
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+export interface ToastController {
+  /** Replaces the visible toast. One with an action stays for 8 seconds. */
+  showToast(message: string, action?: ToastAction): void;
+  /** Displays getUserMessage(error). */
+  showError(error: unknown): void;
+}
+
+export const [ToastContext, useToast] =
+  createRequiredContext<ToastController>('ToastContext');
