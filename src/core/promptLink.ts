@@ -1,0 +1,7 @@
+export const LINK_SCHEME = 'app';
+export const LINK_PREFIX = `${LINK_SCHEME}://`;
+
+/** The deep link that opens a prompt in the editor. */
+export function createPromptLink(promptId: string): string {
+  return `${LINK_PREFIX}prompt/${encodeURIComponent(promptId)}`;
+}
