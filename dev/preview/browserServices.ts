@@ -62,6 +62,7 @@ export function createBrowserServices(addresses: DevAddresses): DeviceServices {
       publishSnapshot: async snapshotJson =>
         localStorage.setItem(WIDGET_SNAPSHOT_KEY, snapshotJson),
     },
+    setNativeColorScheme() {},
     views: {
       Menu: PopoverMenu,
       WebView: IframeWebView,

@@ -1,8 +1,14 @@
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useMemo,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { createTheme, type Theme } from '../theme/theme';
 import { createRequiredContext } from './createRequiredContext';
 import { useSettingValue } from './PreferencesContext';
+import { useServices } from './ServicesContext';
 
 export const [ThemeContext, useTheme] =
   createRequiredContext<Theme>('ThemeContext');
@@ -13,6 +19,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const accent = useSettingValue('accent');
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const theme = useMemo(() => createTheme(scheme, accent), [scheme, accent]);
+  const { setNativeColorScheme } = useServices();
+
+  useEffect(() => {
+    setNativeColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance, setNativeColorScheme]);
 
   return (
     <ThemeContext value={theme}>

@@ -99,5 +99,7 @@ export interface DeviceServices {
   backButton: { subscribe(handler: () => boolean): Unsubscribe };
   /** Stores the JSON document that the home-screen widgets display, and reloads them. */
   widget: { publishSnapshot(snapshotJson: string): Promise<void> };
+  /** Sets the mode of what the system draws: menus, keyboard, share sheet. */
+  setNativeColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
   views: NativeViews;
 }
