@@ -1,0 +1,27 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+import { MAX_TAG_NAME_LENGTH } from './limits';
+import { getNameError, getNameKey, normalizeName } from './normalizeText';
+import { TAG_COLORS, type Tag, type TagColor } from './records';
+
+// Part of the stored format: changing it would change every tag's id.
+const TAG_ID_NAMESPACE = '6f1d3c52-8a47-4b0e-9c35-d27e41b9a860';
+
+/** Two devices that create the same name, in any case, create the same tag. */
+export function deriveTagId(name: string): string {
+  return createNameBasedUuid(getNameKey(name), TAG_ID_NAMESPACE);
+}
+
+/** The default color follows from the name, so it is the same on every device. */
+export function buildTag(name: string, color?: TagColor): Tag {
+  const id = deriveTagId(name);
+  const colorIndex = parseInt(id.slice(0, 6), 16) % TAG_COLORS.length;
+  return {
+    id,
+    name: normalizeName(name),
+    color: color ?? TAG_COLORS[colorIndex] ?? TAG_COLORS[0],
+  };
+}
+
+export function getTagNameError(name: string): string | null {
+  return getNameError(name, MAX_TAG_NAME_LENGTH);
+}
