@@ -1,5 +1,6 @@
 // How a save combines with the stored text, and which versions are pruned.
 // The device and the server apply the same rules.
+import { sortBy } from 'es-toolkit';
 import { formatNumber } from './formatCount';
 import {
   MAX_BODY_LENGTH,
@@ -57,17 +58,21 @@ export function resolveSave(
   return { text, isConflict };
 }
 
-/**
- * Returns the oldest versions beyond `maxVersionCount`. `versions` is ordered oldest first.
- * `restore` and `merge` versions are spared, as is the last one, which holds the current text.
- */
+type PrunableVersion = Pick<PromptVersion, 'id' | 'source' | 'createdAt'> & {
+  sequence: number;
+};
+
+/** Returns the oldest versions beyond `maxVersionCount`, sparing `restore`, `merge` and the current one. */
 export function selectPrunedVersionIds(
-  versions: readonly Pick<PromptVersion, 'id' | 'source'>[],
+  versions: readonly PrunableVersion[],
+  currentVersionId: string,
   maxVersionCount: number = MAX_VERSIONS_PER_PROMPT,
 ): string[] {
-  return versions
-    .slice(0, -1)
-    .filter(({ source }) => source !== 'restore' && source !== 'merge')
+  return sortBy(versions, ['sequence', 'createdAt', 'id'])
+    .filter(
+      ({ id, source }) =>
+        id !== currentVersionId && source !== 'restore' && source !== 'merge',
+    )
     .slice(0, Math.max(0, versions.length - maxVersionCount))
     .map(version => version.id);
 }

@@ -5,7 +5,6 @@ import type {
   InstructionPreset,
   PromptVersion,
   ProviderKind,
-  SyncState,
   Tag,
 } from '../core/records';
 
@@ -24,7 +23,8 @@ export interface PromptsTable {
   deletedAt: number | null;
   lastUsedAt: number | null;
   revision: Generated<number>;
-  syncState: Generated<SyncState>;
+  /** The version that holds the current title and body. */
+  currentVersionId: string;
   title: string;
   // Derived from the title and body by upsertPromptRows.
   foldedTitle: string;
@@ -42,8 +42,8 @@ export interface PromptBodiesTable {
 }
 
 export interface PromptVersionsTable extends PromptVersion {
-  /** Position in the prompt's History; the highest is the newest. */
-  rank: number;
+  /** History is ordered by `sequence`, then `createdAt`, then `id`. */
+  sequence: number;
   /** Whether this device's History has displayed the version as a `merge`. */
   isMergeSeen: Generated<SqlBoolean>;
 }

@@ -26,7 +26,7 @@ const TABLES = [
     deletedAt INTEGER,
     lastUsedAt INTEGER,
     revision INTEGER NOT NULL DEFAULT 0,
-    syncState TEXT NOT NULL DEFAULT 'local',
+    currentVersionId TEXT NOT NULL,
     title TEXT NOT NULL,
     foldedTitle TEXT NOT NULL,
     titleSortKey TEXT NOT NULL,
@@ -48,7 +48,7 @@ const TABLES = [
   `CREATE TABLE promptVersions (
     id TEXT PRIMARY KEY NOT NULL,
     promptId TEXT NOT NULL REFERENCES prompts (id) ON DELETE CASCADE,
-    rank INTEGER NOT NULL,
+    sequence INTEGER NOT NULL,
     source TEXT NOT NULL,
     isMergeSeen INTEGER NOT NULL DEFAULT 0,
     deviceId TEXT NOT NULL,
@@ -57,7 +57,7 @@ const TABLES = [
     title TEXT NOT NULL,
     body TEXT NOT NULL
   ) STRICT`,
-  `CREATE INDEX promptVersionsByPrompt ON promptVersions (promptId, rank)`,
+  `CREATE INDEX promptVersionsByPrompt ON promptVersions (promptId, sequence)`,
   `CREATE INDEX unseenMergeVersions ON promptVersions (promptId)
     WHERE source = 'merge' AND isMergeSeen = 0`,
 
