@@ -9,13 +9,14 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { AppErrorBoundary } from './src/components/AppErrorBoundary';
-import { DialogProvider } from './src/components/DialogProvider';
 import { ModalBackground } from './src/components/ModalBackground';
-import { ToastProvider } from './src/components/ToastProvider';
+import { DialogProvider } from './src/context/DialogProvider';
+import { LibraryProvider } from './src/context/LibraryProvider';
 import { PreferencesProvider } from './src/context/PreferencesProvider';
 import { createQueryClient } from './src/context/queryClient';
 import { ServicesContext } from './src/context/ServicesContext';
 import { ThemeProvider } from './src/context/ThemeContext';
+import { ToastProvider } from './src/context/ToastProvider';
 import type { DeviceServices } from './src/device/DeviceServices';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ThemedNavigationContainer } from './src/navigation/ThemedNavigationContainer';
@@ -33,7 +34,9 @@ export function App({ services }: { services: DeviceServices }): ReactElement {
                   <AppErrorBoundary>
                     <ToastProvider>
                       <DialogProvider>
-                        <LibraryApp />
+                        <LibraryProvider>
+                          <LibraryApp />
+                        </LibraryProvider>
                       </DialogProvider>
                     </ToastProvider>
                   </AppErrorBoundary>

@@ -4,6 +4,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import { clearKeychainOnFirstLaunch } from '../device/clearKeychainOnFirstLaunch';
 import {
   loadPreferenceStore,
   type PreferenceStore,
@@ -15,12 +16,15 @@ import { useServices } from './ServicesContext';
 export function PreferencesProvider({
   children,
 }: PropsWithChildren): ReactElement | null {
-  const { preferences } = useServices();
+  const services = useServices();
   const [store, setStore] = useState<PreferenceStore | null>(null);
 
   useEffect(() => {
-    loadPreferenceStore(preferences).then(setStore);
-  }, [preferences]);
+    Promise.all([
+      loadPreferenceStore(services.preferences),
+      clearKeychainOnFirstLaunch(services),
+    ]).then(([loadedStore]) => setStore(loadedStore));
+  }, [services]);
 
   return (
     store && <PreferencesContext value={store}>{children}</PreferencesContext>

@@ -7,12 +7,12 @@ import {
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { createStylesHook } from '../context/ThemeContext';
+import { createStylesHook } from './ThemeContext';
 import {
   ToastContext,
   type ToastAction,
   type ToastController,
-} from '../context/ToastContext';
+} from './ToastContext';
 import { getUserMessage } from '../core/UserFacingError';
 import { useBottomInset } from '../hooks/useBottomInset';
 import {
@@ -22,9 +22,9 @@ import {
   SHADOWS,
   SPACING,
 } from '../theme/layout';
-import { AppText } from './AppText';
-import { HighlightPressable } from './HighlightPressable';
-import { Icon } from './Icon';
+import { AppText } from '../components/AppText';
+import { HighlightPressable } from '../components/HighlightPressable';
+import { Icon } from '../components/Icon';
 
 interface Toast {
   message: string;

@@ -10,12 +10,12 @@ import {
   type ConfirmationRequest,
   type DialogController,
   type NameRequest,
-} from '../context/DialogContext';
-import { usePreferenceStore } from '../context/PreferencesContext';
+} from './DialogContext';
+import { usePreferenceStore } from './PreferencesContext';
 import { getSettingPreference } from '../device/preferenceStore';
-import { AppText } from './AppText';
-import { DialogFrame } from './DialogFrame';
-import { NameDialog } from './NameDialog';
+import { AppText } from '../components/AppText';
+import { DialogFrame } from '../components/DialogFrame';
+import { NameDialog } from '../components/NameDialog';
 
 interface PendingConfirmation extends ConfirmationRequest {
   resolve(isConfirmed: boolean): void;

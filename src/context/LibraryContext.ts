@@ -1,0 +1,5 @@
+import type { LibraryDatabase } from '../db/LibraryDatabase';
+import { createRequiredContext } from './createRequiredContext';
+
+export const [LibraryContext, useLibraryDatabase] =
+  createRequiredContext<LibraryDatabase>('LibraryContext');
