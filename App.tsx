@@ -10,6 +10,7 @@ import {
 } from 'react-native-safe-area-context';
 import { AppErrorBoundary } from './src/components/AppErrorBoundary';
 import { ModalBackground } from './src/components/ModalBackground';
+import { AccountProvider } from './src/context/AccountContext';
 import { DialogProvider } from './src/context/DialogProvider';
 import { LibraryProvider } from './src/context/LibraryProvider';
 import { PreferencesProvider } from './src/context/PreferencesProvider';
@@ -53,13 +54,15 @@ export function App({ services }: { services: DeviceServices }): ReactElement {
 /** Everything that needs the open library. */
 function LibraryApp(): ReactElement {
   return (
-    <ThemedNavigationContainer>
-      {/* Sheets render here, so they reach only the providers above. */}
-      <PortalProvider>
-        <ModalBackground>
-          <RootNavigator />
-        </ModalBackground>
-      </PortalProvider>
-    </ThemedNavigationContainer>
+    <AccountProvider>
+      <ThemedNavigationContainer>
+        {/* Sheets render here, so they reach only the providers above. */}
+        <PortalProvider>
+          <ModalBackground>
+            <RootNavigator />
+          </ModalBackground>
+        </PortalProvider>
+      </ThemedNavigationContainer>
+    </AccountProvider>
   );
 }

@@ -9,6 +9,7 @@ import {
   DATABASE_FILE_NAME,
 } from '../../src/device/opSqliteConnection';
 import type { DevAddresses } from '../addresses';
+import { createTestSignIn } from '../testSignIn';
 import { createEscapeKeyBackButton } from './backButton';
 import {
   browserFilePicker,
@@ -35,7 +36,7 @@ export function createBrowserServices(addresses: DevAddresses): DeviceServices {
     config: {
       backendUrl: addresses.backendUrl,
       vendorUrls: addresses.vendorUrls,
-      signInMethods: [],
+      signInMethods: ['apple', 'google', 'email'],
     },
     openSqlConnection: async () =>
       createOpSqliteConnection(await openAsync({ name: DATABASE_FILE_NAME })),
@@ -55,7 +56,7 @@ export function createBrowserServices(addresses: DevAddresses): DeviceServices {
       computeSha256: text => bytesToHex(sha256(utf8ToBytes(text))),
     },
     haptics: { playFeedback() {} },
-    platformSignIn: { requestCredential: async () => null },
+    platformSignIn: createTestSignIn(addresses.identityUrl),
     links: browserLinks,
     backButton: createEscapeKeyBackButton(),
     widget: {
