@@ -2,9 +2,13 @@ import { sql } from 'kysely';
 import { UserFacingError } from '../core/UserFacingError';
 import type { LibraryKysely } from './LibraryDatabase';
 import { LIBRARY_MIGRATION } from './migrations/001-library';
+import { SYNC_MIGRATION } from './migrations/002-sync';
 
 /** Each migration is a list of statements. Append only: `user_version` counts those applied. */
-const MIGRATIONS: readonly (readonly string[])[] = [LIBRARY_MIGRATION];
+const MIGRATIONS: readonly (readonly string[])[] = [
+  LIBRARY_MIGRATION,
+  SYNC_MIGRATION,
+];
 
 /** Applies the pending migrations in one transaction, so a failure leaves the file unchanged. */
 export async function migrateDatabase(kysely: LibraryKysely): Promise<void> {

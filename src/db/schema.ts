@@ -7,6 +7,7 @@ import type {
   ProviderKind,
   Tag,
 } from '../core/records';
+import type { SyncTables } from './sync/tables';
 
 export type SqlBoolean = 0 | 1;
 
@@ -82,7 +83,7 @@ export interface ImproveAttemptsTable {
   createdAt: number;
 }
 
-export interface LibrarySchema {
+export interface LibrarySchema extends SyncTables {
   prompts: PromptsTable;
   promptBodies: PromptBodiesTable;
   promptVersions: PromptVersionsTable;
