@@ -26,6 +26,8 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'app',
+      // Selects the same package builds as Metro.
+      testEnvironmentOptions: { customExportConditions: ['react-native'] },
       testMatch: ['<rootDir>/__tests__/src/**/*.test.ts'],
       setupFiles: ['<rootDir>/__tests__/support/removeNonHermesApis.ts'],
     },
