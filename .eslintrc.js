@@ -83,6 +83,8 @@ module.exports = {
     'android/',
     'ios/',
     'dist/',
+    'build/',
+    'vendor/',
     'test-results/',
     '*.generated.*',
     '!.*.js',

@@ -9,9 +9,15 @@ import {
 import { View } from 'react-native';
 import type { WebViewProps } from '../../src/device/views';
 
-// The object that react-native-webview injects into its pages.
-const BRIDGE_SCRIPT =
-  "<script>window.ReactNativeWebView = { postMessage: message => parent.postMessage(message, '*') };</script>";
+// Provides the object that react-native-webview injects, and forwards Escape as the back button.
+const BRIDGE_SCRIPT = `<script>
+  window.ReactNativeWebView = { postMessage: message => parent.postMessage(message, '*') };
+  addEventListener('keydown', event => {
+    if (event.key === 'Escape' && !event.defaultPrevented) {
+      parent.dispatchEvent(new KeyboardEvent('keydown', { key: 'Escape' }));
+    }
+  });
+</script>`;
 
 const IFRAME_STYLE = { flex: 1, width: '100%', minHeight: 0, border: 0 };
 

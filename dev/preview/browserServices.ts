@@ -60,6 +60,7 @@ export function createBrowserServices(addresses: DevAddresses): DeviceServices {
     links: browserLinks,
     backButton: createEscapeKeyBackButton(),
     widget: {
+      takeCopyEvents: async () => [],
       publishSnapshot: async snapshotJson =>
         localStorage.setItem(WIDGET_SNAPSHOT_KEY, snapshotJson),
     },

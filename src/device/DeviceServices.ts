@@ -74,6 +74,18 @@ export interface LinkSource {
   subscribe(listener: (url: string) => void): Unsubscribe;
 }
 
+export interface WidgetCopyEvent {
+  promptId: string;
+  copiedAt: number;
+}
+
+export interface WidgetService {
+  /** Stores the JSON document that the home-screen widgets display, and reloads them. */
+  publishSnapshot(snapshotJson: string): Promise<void>;
+  /** Removes and returns the copies that the Android widget made without opening the app. */
+  takeCopyEvents(): Promise<WidgetCopyEvent[]>;
+}
+
 export interface AppConfig {
   backendUrl: string;
   vendorUrls: Record<VendorKind, string>;
@@ -97,8 +109,7 @@ export interface DeviceServices {
   links: LinkSource;
   /** Android's back button. The newest handler runs first and returns true to consume the press. */
   backButton: { subscribe(handler: () => boolean): Unsubscribe };
-  /** Stores the JSON document that the home-screen widgets display, and reloads them. */
-  widget: { publishSnapshot(snapshotJson: string): Promise<void> };
+  widget: WidgetService;
   /** Sets the mode of what the system draws: menus, keyboard, share sheet. */
   setNativeColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
   views: NativeViews;
