@@ -1,6 +1,7 @@
 // The phone half of `npm run dev -- ios|android`.
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { applicationId } from '../../app.json';
 import type { DevAddresses } from '../../dev/addresses';
 import type { PhonePlatform } from './platformTools';
 import { PROJECT_ROOT, runCommand, runReactNativeCli } from './runCommand';
@@ -23,7 +24,12 @@ async function launchAndroidApp(
   signal: AbortSignal,
 ): Promise<void> {
   await runReactNativeCli(
-    ['run-android', '--no-packager', '--active-arch-only', '--appIdSuffix=dev'],
+    [
+      'run-android',
+      '--no-packager',
+      '--active-arch-only',
+      `--appId=${applicationId}.dev`,
+    ],
     { signal },
   );
   // After the launch, which is what starts an emulator if no device is connected.
