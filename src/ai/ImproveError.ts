@@ -59,7 +59,7 @@ const ERROR_DESCRIPTIONS = {
     action: 'changeRequest',
   },
   dailyLimit: {
-    message: 'Daily limit reached — try tomorrow, or use another provider',
+    message: 'Provider busy, try later — the daily limit is used up',
     action: 'changeRequest',
   },
   unknownModel: {
@@ -77,6 +77,10 @@ const ERROR_DESCRIPTIONS = {
   builtinUnavailable: {
     message: 'Built-in isn’t available right now — use your own key instead',
     action: 'openSettings',
+  },
+  installTokenRejected: {
+    message: 'Cuefolio’s server didn’t recognize this device',
+    action: 'retry',
   },
   providerFailure: {
     message: 'The provider couldn’t complete the request',
