@@ -10,6 +10,8 @@ export interface ScreenHeaderProps {
   /** A small line above the title, such as the parent screen's name. */
   overline?: string;
   action?: ReactNode;
+  /** Replaces the default, which pops the screen. */
+  onBack?(): void;
 }
 
 /** The row that holds a screen's round buttons and title. */
@@ -22,6 +24,7 @@ export function ScreenHeader({
   title,
   overline,
   action,
+  onBack,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
 
@@ -34,7 +37,7 @@ export function ScreenHeader({
 
   return (
     <HeaderRow>
-      <RoundButton label="Back" icon="chevron-back" onPress={goBack} />
+      <RoundButton label="Back" icon="chevron-back" onPress={onBack ?? goBack} />
       <View style={styles.titles}>
         {overline ? (
           <AppText
