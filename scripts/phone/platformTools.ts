@@ -46,18 +46,24 @@ export function isPhonePlatform(value: unknown): value is PhonePlatform {
   return PHONE_PLATFORMS.some(platform => platform === value);
 }
 
+export function createMissingRequirementsError(
+  platform: PhonePlatform,
+  descriptions: readonly string[],
+): Error {
+  return new Error(
+    [
+      `Cannot build for ${platform} (see docs/phones.md). Missing:`,
+      ...descriptions.map(description => `  - ${description}`),
+    ].join('\n'),
+  );
+}
+
 /** Throws an error that lists the missing tools. */
 export function assertPlatformTools(platform: PhonePlatform): void {
-  const missingTools = REQUIRED_TOOLS[platform].filter(
-    tool => !tool.isAvailable(),
-  );
+  const missingTools = REQUIRED_TOOLS[platform]
+    .filter(tool => !tool.isAvailable())
+    .map(tool => tool.description);
   if (missingTools.length > 0) {
-    throw new Error(
-      [
-        `Cannot build for ${platform}. Missing:`,
-        ...missingTools.map(tool => `  - ${tool.description}`),
-        'See docs/phones.md. The browser preview (npm run dev) needs none of these.',
-      ].join('\n'),
-    );
+    throw createMissingRequirementsError(platform, missingTools);
   }
 }

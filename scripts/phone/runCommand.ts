@@ -8,6 +8,11 @@ export const REACT_NATIVE_CLI = path.join(
   'node_modules/react-native/cli.js',
 );
 
+/** Discards stdout; errors still reach the terminal. */
+export const QUIET_OPTIONS: SpawnOptions = {
+  stdio: ['ignore', 'ignore', 'inherit'],
+};
+
 /** Runs a command on this process's terminal; rejects unless it exits with code 0. */
 export async function runCommand(
   command: string,
