@@ -95,7 +95,7 @@ export const pushResponseSchema = z.object({
       record: syncRecordSchema.nullable(),
     }),
   ),
-  invalidItems: z.array(z.object({ itemId: idSchema, message: z.string() })),
+  invalidItems: z.array(z.object({ id: idSchema, errorMessage: z.string() })),
 });
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 
@@ -117,3 +117,6 @@ export type PullResponse = z.infer<typeof pullResponseSchema>;
 export interface ChangeEvents {
   changed(event: { cursor: number }): void;
 }
+
+/** The message of the `connect_error` that refuses an access token. */
+export const UNAUTHORIZED_SOCKET_MESSAGE = 'unauthorized';

@@ -1,9 +1,11 @@
 // What a device can ask the server to do. Each queue item records one user action on one record.
 import { z } from 'zod';
+import { deriveTagId } from '../tags';
 import {
   categoryFieldsSchema,
   idSchema,
   linkIdSchema,
+  parseLinkId,
   presetFieldsSchema,
   promptFieldsSchema,
   recordIdSchema,
@@ -136,6 +138,16 @@ export const ACTION_TARGETS: Record<
   deletePreset: { table: 'presets', op: 'delete' },
 };
 
+function hasMatchingTagId({ table, recordId, payload }: QueueItem): boolean {
+  if ('tag' in payload) {
+    return deriveTagId(payload.tag.name) === parseLinkId(recordId).tagId;
+  }
+  if (table === 'tags' && 'fields' in payload && 'name' in payload.fields) {
+    return deriveTagId(payload.fields.name ?? '') === recordId;
+  }
+  return true;
+}
+
 export const queueItemSchema = itemEnvelopeSchema
   .extend({ payload: payloadSchema })
   .refine(({ table, op, payload }) => {
@@ -146,4 +158,26 @@ export const queueItemSchema = itemEnvelopeSchema
     ({ table, recordId }) =>
       (table === 'links' ? linkIdSchema : idSchema).safeParse(recordId).success,
     'recordId does not match table',
-  );
+  )
+  .refine(hasMatchingTagId, 'the tag id is not derived from the tag name');
+
+export type InvalidItem = ItemEnvelope & { errorMessage: string };
+
+/** Partitions `items` by `schema`, keeping their order. */
+export function validateItems<Item>(
+  schema: z.ZodType<Item>,
+  items: readonly ItemEnvelope[],
+): { validItems: Item[]; invalidItems: InvalidItem[] } {
+  const validItems: Item[] = [];
+  const invalidItems: InvalidItem[] = [];
+  for (const item of items) {
+    const result = schema.safeParse(item);
+    if (result.success) {
+      validItems.push(result.data);
+    } else {
+      const issues = result.error.issues.slice(0, 1);
+      invalidItems.push({ ...item, errorMessage: z.prettifyError({ issues }) });
+    }
+  }
+  return { validItems, invalidItems };
+}
