@@ -1,8 +1,14 @@
 // Assembles the HTTP server. An entry point passes in the database and the external services.
+import { milliseconds } from 'date-fns/milliseconds';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
+import { registerAccountRoutes } from './auth/accountRoutes';
+import { createAuthGuards } from './auth/guards';
+import type { Mailer } from './auth/mailer';
+import type { IdentityProviders } from './auth/signIn';
 import { registerTokenRoutes } from './auth/tokenRoutes';
-import type { DatabaseConnection } from './db/database';
+import type { DatabaseConnection, ServerDatabase } from './db/database';
+import { deleteExpiredRows } from './db/expiredRows';
 import { handleError } from './http/errorHandler';
 import { HttpError } from './http/HttpError';
 import { createLoggerOptions, type LogOptions } from './http/logging';
@@ -11,6 +17,8 @@ import { registerRateLimits } from './http/rateLimits';
 export interface ServerOptions {
   /** Already migrated. The caller closes it after the server. */
   database: DatabaseConnection;
+  mailer: Mailer;
+  identityProviders: IdentityProviders;
   log: LogOptions;
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
   trustedProxies: string[];
@@ -20,6 +28,16 @@ export interface ServerOptions {
 /** Routes that accept more set their own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 32 * 1024;
 const REQUEST_TIMEOUT_MS = 300_000;
+const CLEANUP_INTERVAL_MS = milliseconds({ minutes: 10 });
+
+function scheduleCleanup(app: FastifyInstance, db: ServerDatabase): void {
+  const timer = setInterval(() => {
+    deleteExpiredRows(db).catch(error =>
+      app.log.error({ err: error }, 'deleting expired rows failed'),
+    );
+  }, CLEANUP_INTERVAL_MS);
+  app.addHook('onClose', async () => clearInterval(timer));
+}
 
 export async function createServer(
   options: ServerOptions,
@@ -46,6 +64,15 @@ export async function createServer(
     });
     return { status: 'ok' };
   });
+
+  const guards = createAuthGuards(db);
   registerTokenRoutes(app, db);
+  registerAccountRoutes(app, {
+    db,
+    guards,
+    mailer: options.mailer,
+    identityProviders: options.identityProviders,
+  });
+  scheduleCleanup(app, db);
   return app;
 }

@@ -21,3 +21,11 @@ export function upsertAccount(
     .returning(['id', 'method', 'email'])
     .executeTakeFirstOrThrow();
 }
+
+/** Every table that holds an account's data cascades from this row. */
+export async function deleteAccount(
+  db: ServerDatabase,
+  accountId: string,
+): Promise<void> {
+  await db.deleteFrom('accounts').where('id', '=', accountId).execute();
+}

@@ -7,6 +7,9 @@ export function handleError(
   reply: FastifyReply,
 ): FastifyReply {
   const { statusCode = 500, message } = error;
+  if (statusCode >= 500) {
+    request.log.error({ err: error.cause ?? error }, 'request failed');
+  }
   if (error instanceof HttpError) {
     return reply.code(statusCode).send({ code: error.code, message });
   }
@@ -14,7 +17,6 @@ export function handleError(
   if (statusCode < 500) {
     return reply.code(statusCode).send({ code: 'invalid_request', message });
   }
-  request.log.error({ err: error }, 'request failed');
   return reply
     .code(500)
     .send({ code: 'internal_error', message: 'Internal server error.' });

@@ -1,9 +1,14 @@
 import rateLimit, {
   normalizeIP,
+  type CreateRateLimitOptions,
   type FastifyRateLimitStore,
   type FastifyRateLimitStoreCtor,
 } from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyRequest,
+  preHandlerAsyncHookHandler,
+} from 'fastify';
 import { incrementCounter } from '../db/counters';
 import type { ServerDatabase } from '../db/database';
 import { HttpError } from './HttpError';
@@ -13,6 +18,10 @@ const DEFAULT_REQUESTS_PER_MINUTE = 600;
 /** An IPv6 client counts as its /64 network, all of which it typically controls. */
 export function getClientAddress(request: FastifyRequest): string {
   return normalizeIP(request.ip);
+}
+
+function createRateLimitError(): HttpError {
+  return new HttpError(429, 'rate_limited', 'Too many requests.');
 }
 
 function createStoreClass(db: ServerDatabase): FastifyRateLimitStoreCtor {
@@ -48,11 +57,21 @@ export async function registerRateLimits(
     keyGenerator: request =>
       `${request.routeOptions.url} ${request.accountId || getClientAddress(request)}`,
     allowList: request => exemptAddresses.includes(request.ip),
-    errorResponseBuilder: (_request, { after }) =>
-      new HttpError(
-        429,
-        'rate_limited',
-        `Too many requests; retry in ${after}.`,
-      ),
+    errorResponseBuilder: createRateLimitError,
   });
+}
+
+/** An additional limit for a route; the plugin's own hook applies only one per request. */
+export function createRateLimitHook(
+  app: FastifyInstance,
+  options: CreateRateLimitOptions,
+): preHandlerAsyncHookHandler {
+  const countRequest = app.createRateLimit(options);
+  return async (request, reply) => {
+    const result = await countRequest(request);
+    if (!result.isAllowed && result.isExceeded) {
+      reply.header('retry-after', result.ttlInSeconds);
+      throw createRateLimitError();
+    }
+  };
 }
