@@ -1,4 +1,11 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { SIGNED_OUT_MESSAGE } from '../api/accountAuthorizer';
 import { createBackendClient, type BackendClient } from '../api/backendClient';
 import {
   ACCOUNT_STATE_PREFERENCE,
@@ -7,6 +14,7 @@ import {
 import { createRequiredContext } from './createRequiredContext';
 import { usePreferenceStore, usePreferenceValue } from './PreferencesContext';
 import { useServices } from './ServicesContext';
+import { useToast } from './ToastContext';
 
 export const [BackendClientContext, useBackendClient] =
   createRequiredContext<BackendClient>('BackendClientContext');
@@ -15,11 +23,26 @@ export function useAccount(): AccountState {
   return usePreferenceValue(ACCOUNT_STATE_PREFERENCE);
 }
 
+/** Shows a toast when the session expires, but not again at later launches. */
+function useExpiryNotice(): void {
+  const { isExpired } = useAccount();
+  const { showToast } = useToast();
+  const wasExpired = useRef(isExpired);
+
+  useEffect(() => {
+    if (isExpired && !wasExpired.current) {
+      showToast(SIGNED_OUT_MESSAGE);
+    }
+    wasExpired.current = isExpired;
+  }, [isExpired, showToast]);
+}
+
 export function AccountProvider({ children }: PropsWithChildren): ReactElement {
   const { config, keychain } = useServices();
   const preferenceStore = usePreferenceStore();
   const [client] = useState(() =>
     createBackendClient(config.backendUrl, keychain, preferenceStore),
   );
+  useExpiryNotice();
   return <BackendClientContext value={client}>{children}</BackendClientContext>;
 }
