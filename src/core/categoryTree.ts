@@ -122,3 +122,19 @@ export function getCategoryNameError(
     ? `There is already a category named “${duplicate.name}” here.`
     : getNameError(category.name, MAX_CATEGORY_NAME_LENGTH);
 }
+
+/** Returns why the user cannot move a category under `parentId`, or null if they can. */
+export function getCategoryMoveError(
+  tree: CategoryTree,
+  categoryId: string,
+  parentId: string | null,
+): string | null {
+  const node = tree.nodesById.get(categoryId);
+  if (!node) {
+    return MISSING_CATEGORY_MESSAGE;
+  }
+  return (
+    getCategoryParentError(tree, categoryId, parentId) ??
+    getCategoryNameError(tree, { ...node, parentId })
+  );
+}

@@ -1,7 +1,9 @@
+import { sortBy } from 'es-toolkit';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { MAX_TAG_NAME_LENGTH } from './limits';
 import { getNameError, getNameKey, normalizeName } from './normalizeText';
 import { TAG_COLORS, type Tag, type TagColor } from './records';
+import { getSortKey } from './searchText';
 
 // Part of the stored format: changing it would change every tag's id.
 const TAG_ID_NAMESPACE = '6f1d3c52-8a47-4b0e-9c35-d27e41b9a860';
@@ -24,4 +26,9 @@ export function buildTag(name: string, color?: TagColor): Tag {
 
 export function getTagNameError(name: string): string | null {
   return getNameError(name, MAX_TAG_NAME_LENGTH);
+}
+
+export function sortTags<Item extends Tag>(tags: readonly Item[]): Item[] {
+  const entries = tags.map(tag => ({ tag, sortKey: getSortKey(tag.name) }));
+  return sortBy(entries, ['sortKey']).map(entry => entry.tag);
 }

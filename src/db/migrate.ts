@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { STARTER_PRESETS } from '../core/starterPresets';
 import { UserFacingError } from '../core/UserFacingError';
 import type { LibraryKysely } from './LibraryDatabase';
 import { LIBRARY_MIGRATION } from './migrations/001-library';
@@ -31,6 +32,9 @@ export async function migrateDatabase(kysely: LibraryKysely): Promise<void> {
   await kysely.transaction().execute(async transaction => {
     for (const statement of statements) {
       await sql.raw(statement).execute(transaction);
+    }
+    if (schemaVersion === 0) {
+      await transaction.insertInto('presets').values(STARTER_PRESETS).execute();
     }
   });
 }

@@ -1,4 +1,5 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { LibraryKysely } from './LibraryDatabase';
 import type { SqlBoolean } from './schema';
 
 export function toSqlBoolean(value: boolean): SqlBoolean {
@@ -13,4 +14,30 @@ export function selectJsonValues<Value extends string | number>(
   values: readonly Value[],
 ): RawBuilder<Value> {
   return sql<Value>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/**
+ * Returns the `value` column of `subquery` in order. One JSON array crosses from
+ * SQLite's thread several times faster than one object per row.
+ */
+export async function readValues<Value>(
+  kysely: LibraryKysely,
+  subquery: Expression<{ value: Value }>,
+): Promise<Value[]> {
+  const { rows } = await sql<{
+    json: string;
+  }>`SELECT json_group_array(value) AS json FROM (${subquery})`.execute(kysely);
+  return JSON.parse(rows[0]?.json ?? '[]');
+}
+
+/** The assignments of an upsert that overwrites every column of `rows` except `keyColumn`. */
+export function buildUpsertAssignments(
+  rows: readonly object[],
+  keyColumn: string,
+): Record<string, RawBuilder<never>> {
+  return Object.fromEntries(
+    Object.keys(rows[0] ?? {})
+      .filter(column => column !== keyColumn)
+      .map(column => [column, sql.ref<never>(`excluded.${column}`)]),
+  );
 }

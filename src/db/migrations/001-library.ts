@@ -166,6 +166,13 @@ const SEARCH_INDEXES = [
   `CREATE TABLE unindexedPrompts (
     promptRowId INTEGER PRIMARY KEY REFERENCES prompts (rowId) ON DELETE CASCADE
   ) STRICT`,
+  `CREATE TRIGGER markInsertedPromptUnindexed AFTER INSERT ON prompts BEGIN
+    INSERT INTO unindexedPrompts VALUES (NEW.rowId);
+  END`,
+  `CREATE TRIGGER markEditedPromptUnindexed AFTER UPDATE OF title, contentHash ON prompts
+  WHEN OLD.title != NEW.title OR OLD.contentHash != NEW.contentHash BEGIN
+    INSERT INTO unindexedPrompts VALUES (NEW.rowId) ON CONFLICT DO NOTHING;
+  END`,
 ];
 
 export const LIBRARY_MIGRATION = [

@@ -1,0 +1,86 @@
+// Reads prompts by id.
+import { sql } from 'kysely';
+import type { Prompt } from '../core/records';
+import type { LibraryDatabase, LibraryKysely } from './LibraryDatabase';
+import { selectJsonValues } from './sqlHelpers';
+
+export interface StoredPrompt extends Omit<Prompt, 'syncState'> {
+  currentVersionId: string;
+  tagIds: string[];
+}
+
+export type PromptHeader = Pick<
+  Prompt,
+  'id' | 'title' | 'contentHash' | 'deletedAt'
+>;
+
+function orderByIds<Row extends { id: string }>(
+  rows: readonly Row[],
+  ids: readonly string[],
+): Row[] {
+  const rowsById = new Map(rows.map(row => [row.id, row]));
+  return ids.flatMap(id => rowsById.get(id) ?? []);
+}
+
+export async function readPrompts(
+  kysely: LibraryKysely,
+  promptIds: readonly string[],
+): Promise<StoredPrompt[]> {
+  const rows = await kysely
+    .selectFrom('prompts')
+    .innerJoin('promptBodies', 'promptRowId', 'prompts.rowId')
+    .select([
+      'id',
+      'title',
+      'body',
+      'categoryId',
+      'isFavorite',
+      'aiImproved',
+      'contentHash',
+      'createdAt',
+      'updatedAt',
+      'deletedAt',
+      'lastUsedAt',
+      'revision',
+      'currentVersionId',
+      sql<string>`(SELECT json_group_array(tagId) FROM promptTags
+        WHERE promptTags.promptRowId = prompts.rowId)`.as('tagIds'),
+    ])
+    .where('id', 'in', selectJsonValues(promptIds))
+    .execute();
+  return orderByIds(rows, promptIds).map(row => ({
+    ...row,
+    isFavorite: row.isFavorite === 1,
+    aiImproved: row.aiImproved === 1,
+    tagIds: JSON.parse(row.tagIds),
+  }));
+}
+
+/** Returns the prompts that exist, including those in Trash, in the order of `promptIds`. */
+export function getPrompts(
+  db: LibraryDatabase,
+  promptIds: readonly string[],
+): Promise<StoredPrompt[]> {
+  return readPrompts(db.read, promptIds);
+}
+
+export async function getPrompt(
+  db: LibraryDatabase,
+  promptId: string,
+): Promise<StoredPrompt | null> {
+  const [prompt] = await getPrompts(db, [promptId]);
+  return prompt ?? null;
+}
+
+/** Like getPrompts, without reading the bodies. */
+export async function getPromptHeaders(
+  db: LibraryDatabase,
+  promptIds: readonly string[],
+): Promise<PromptHeader[]> {
+  const rows = await db.read
+    .selectFrom('prompts')
+    .select(['id', 'title', 'contentHash', 'deletedAt'])
+    .where('id', 'in', selectJsonValues(promptIds))
+    .execute();
+  return orderByIds(rows, promptIds);
+}
