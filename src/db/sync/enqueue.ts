@@ -16,6 +16,7 @@ import {
   insertItems,
   selectCategoryItems,
   selectLinkItems,
+  selectPresetItems,
   selectPromptOffers,
   selectSaveItem,
   selectTagItems,
@@ -207,14 +208,10 @@ export function enqueuePresetSave(
   presetId: string,
   base: PresetFields | null,
 ): Promise<void> {
-  return insertItems(tx, {
-    action: 'savePreset',
-    payload: {
-      fields: buildJsonRow('presets', ['name', 'text']),
-      base: buildJsonValue(base),
-    },
-    ...selectRows('presets', [presetId]),
-  });
+  return insertItems(
+    tx,
+    selectPresetItems(matchIds('presets', [presetId]), base),
+  );
 }
 
 export function enqueuePresetDeletion(

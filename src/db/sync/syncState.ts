@@ -6,12 +6,23 @@ import type {
 } from '../LibraryDatabase';
 import type { SyncTables } from './tables';
 
-export type SyncStateRow = Selectable<SyncTables['syncState']>;
+type SyncStateRow = Selectable<SyncTables['syncState']>;
 
 export function findSyncState(
   query: LibraryKysely,
 ): Promise<SyncStateRow | undefined> {
   return query.selectFrom('syncState').selectAll().executeTakeFirst();
+}
+
+export function getSyncState(db: LibraryDatabase): Promise<SyncStateRow> {
+  return db.read.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
+}
+
+export async function updateSyncState(
+  tx: WriteTransaction,
+  changes: Partial<SyncStateRow>,
+): Promise<void> {
+  await tx.query.updateTable('syncState').set(changes).execute();
 }
 
 /** Stays true after signing out. From then on only the server prunes versions and empties Trash. */
@@ -25,14 +36,14 @@ export async function getJoinedAccountId(
   return (await findSyncState(db.read))?.accountId ?? null;
 }
 
-export async function clearSyncTables(tx: WriteTransaction): Promise<void> {
+/** Keeps the parked items, because one may hold the only copy of a text. */
+export async function clearSyncState(tx: WriteTransaction): Promise<void> {
   await tx.query.deleteFrom('syncState').execute();
   await tx.query.deleteFrom('syncQueue').execute();
-  await tx.query.deleteFrom('syncParkedItems').execute();
   await tx.query.deleteFrom('syncStagedRecords').execute();
 }
 
 /** Makes the library one that has never joined an account. Its records stay. */
 export function leaveAccount(db: LibraryDatabase): Promise<void> {
-  return db.write(['sync'], clearSyncTables);
+  return db.write(['sync'], clearSyncState);
 }

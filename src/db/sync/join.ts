@@ -1,0 +1,72 @@
+// First sign-in and recovery from a server restore both offer the whole library and pull from the start.
+import { sql } from 'kysely';
+import type { WriteTransaction } from '../LibraryDatabase';
+import {
+  insertItems,
+  selectCategoryItems,
+  selectLinkItems,
+  selectPresetItems,
+  selectPromptOffers,
+  selectTagItems,
+  selectVersionOffers,
+} from './itemQueries';
+import { clearSyncState, findSyncState, updateSyncState } from './syncState';
+
+const EVERY_ROW = sql`TRUE`;
+const INITIAL_POSITION = { appliedCursor: 0, stagedCursor: 0, stamp: null };
+
+function enqueueLibraryOffers(tx: WriteTransaction): Promise<void> {
+  // A parked version must reach the server through its own item, which can take its prompt out of Trash.
+  const isNotParked = sql`promptVersions.id NOT IN (
+    SELECT payload ->> 'versionId' AS versionId FROM syncParkedItems WHERE versionId IS NOT NULL)`;
+  return insertItems(
+    tx,
+    selectCategoryItems(EVERY_ROW),
+    selectTagItems('offerTag', EVERY_ROW),
+    selectPresetItems(EVERY_ROW, null),
+    selectPromptOffers(EVERY_ROW),
+    selectVersionOffers(isNotParked),
+    selectLinkItems('offerLink', EVERY_ROW),
+  );
+}
+
+/** Does nothing if the library has already joined `accountId`. */
+export async function joinAccount(
+  tx: WriteTransaction,
+  accountId: string,
+): Promise<void> {
+  if ((await findSyncState(tx.query))?.accountId === accountId) {
+    return;
+  }
+  await clearSyncState(tx);
+  await tx.query
+    .insertInto('syncState')
+    .values({ id: 1, accountId, ...INITIAL_POSITION })
+    .execute();
+  await enqueueLibraryOffers(tx);
+}
+
+/** Joins the same account again, keeping the pending items behind the offers. */
+export async function rejoinAccount(tx: WriteTransaction): Promise<void> {
+  await updateSyncState(tx, INITIAL_POSITION);
+  await tx.query.deleteFrom('syncStagedRecords').execute();
+  const lastPendingPosition = await getLastQueuePosition(tx);
+  await enqueueLibraryOffers(tx);
+  await tx.query
+    .updateTable('syncQueue')
+    // The revisions that these items had seen no longer exist.
+    .set({
+      position: sql`position + ${await getLastQueuePosition(tx)}`,
+      revision: 0,
+    })
+    .where('position', '<=', lastPendingPosition)
+    .execute();
+}
+
+async function getLastQueuePosition(tx: WriteTransaction): Promise<number> {
+  const row = await tx.query
+    .selectFrom('syncQueue')
+    .select(({ fn }) => fn.max('position').as('position'))
+    .executeTakeFirst();
+  return row?.position ?? 0;
+}

@@ -1,0 +1,79 @@
+// What the app displays about sync.
+import { sql } from 'kysely';
+import { getDisplayTitle } from '../../core/promptSummary';
+import { parseLinkId, type SyncTable } from '../../core/sync/fields';
+import type { LibraryDatabase } from '../LibraryDatabase';
+
+const MAX_LISTED_PARKED_ITEMS = 50;
+
+export interface ParkedItem {
+  id: string;
+  description: string;
+  /** The validator's message. */
+  reason: string;
+}
+
+export interface SyncSummary {
+  lastSyncAt: number | null;
+  waitingCount: number;
+  parkedCount: number;
+  /** The oldest of the parked items. */
+  parkedItems: ParkedItem[];
+}
+
+/** Names a record for the user, such as `The category “Work”`. */
+export async function describeRecord(
+  db: LibraryDatabase,
+  table: SyncTable,
+  recordId: string,
+): Promise<string> {
+  if (table === 'categories' || table === 'tags' || table === 'presets') {
+    const noun = { categories: 'category', tags: 'tag', presets: 'preset' }[
+      table
+    ];
+    const row = await db.read
+      .selectFrom(table)
+      .select('name')
+      .where('id', '=', recordId)
+      .executeTakeFirst();
+    return row ? `The ${noun} “${row.name}”` : `A deleted ${noun}`;
+  }
+  const promptId =
+    table === 'links' ? parseLinkId(recordId).promptId : recordId;
+  const prompt = await db.read
+    .selectFrom('prompts')
+    .select('title')
+    .where('id', '=', promptId)
+    .executeTakeFirst();
+  return prompt ? `“${getDisplayTitle(prompt.title)}”` : 'A deleted prompt';
+}
+
+async function listParkedItems(db: LibraryDatabase): Promise<ParkedItem[]> {
+  const rows = await db.read
+    .selectFrom('syncParkedItems')
+    .select(['id', 'tableName', 'recordId', 'errorMessage'])
+    .orderBy('position')
+    .limit(MAX_LISTED_PARKED_ITEMS)
+    .execute();
+  return Promise.all(
+    rows.map(async row => ({
+      id: row.id,
+      description: await describeRecord(db, row.tableName, row.recordId),
+      reason: row.errorMessage,
+    })),
+  );
+}
+
+export async function readSyncSummary(
+  db: LibraryDatabase,
+): Promise<SyncSummary> {
+  const counts = await db.read
+    .selectNoFrom([
+      sql<number | null>`(SELECT lastSyncAt FROM syncState)`.as('lastSyncAt'),
+      sql<number>`(SELECT count(*) FROM syncQueue)`.as('waitingCount'),
+      sql<number>`(SELECT count(*) FROM syncParkedItems)`.as('parkedCount'),
+    ])
+    .executeTakeFirstOrThrow();
+  const parkedItems = counts.parkedCount > 0 ? await listParkedItems(db) : [];
+  return { ...counts, parkedItems };
+}
