@@ -11,10 +11,7 @@ import type { DeviceServices, Keychain } from '../device/DeviceServices';
 
 type KeyServices = Pick<DeviceServices, 'config' | 'keychain' | 'network'>;
 
-export type KeySaveResult =
-  | { outcome: 'verified'; modelIds: string[] }
-  | { outcome: 'unverified' }
-  | { outcome: 'cancelled' };
+type KeySaveOutcome = 'verified' | 'unverified' | 'cancelled';
 
 /** Prefixes are not checked, because vendors change them. A key only has to fit in a header. */
 const KEY_PATTERN = /^[!-~]{1,1000}$/;
@@ -79,15 +76,15 @@ export async function saveProviderKey(
   kind: VendorKind,
   input: string,
   confirmReplacement: (failureMessage: string) => Promise<boolean>,
-): Promise<KeySaveResult> {
+): Promise<KeySaveOutcome> {
   const { keychain } = services;
   const apiKey = input.trim();
   throwIfInvalid(getKeyError(apiKey));
   const previousKey = await readProviderKey(keychain, kind).catch(() => null);
 
-  let modelIds: string[] | undefined;
+  let outcome: KeySaveOutcome = 'verified';
   try {
-    modelIds = await listVendorModels(services, kind, apiKey);
+    await listVendorModels(services, kind, apiKey);
   } catch (error) {
     if (error instanceof ImproveError && error.code === 'keyRejected') {
       throw new UserFacingError(
@@ -95,8 +92,9 @@ export async function saveProviderKey(
       );
     }
     if (previousKey && !(await confirmReplacement(getUserMessage(error)))) {
-      return { outcome: 'cancelled' };
+      return 'cancelled';
     }
+    outcome = 'unverified';
   }
 
   try {
@@ -110,7 +108,5 @@ export async function saveProviderKey(
       'The key couldn’t be saved to this device’s keychain. Please try again.',
     );
   }
-  return modelIds
-    ? { outcome: 'verified', modelIds }
-    : { outcome: 'unverified' };
+  return outcome;
 }
