@@ -2,6 +2,7 @@
 import { milliseconds } from 'date-fns/milliseconds';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
+import { registerAiRoutes, type AiOptions } from './ai/aiRoutes';
 import { registerAccountRoutes } from './auth/accountRoutes';
 import { createAuthGuards } from './auth/guards';
 import type { Mailer } from './auth/mailer';
@@ -13,12 +14,14 @@ import { handleError } from './http/errorHandler';
 import { HttpError } from './http/HttpError';
 import { createLoggerOptions, type LogOptions } from './http/logging';
 import { registerRateLimits } from './http/rateLimits';
+import { registerPostgresSync } from './sync/registerPostgresSync';
 
 export interface ServerOptions {
   /** Already migrated. The caller closes it after the server. */
   database: DatabaseConnection;
   mailer: Mailer;
   identityProviders: IdentityProviders;
+  ai: AiOptions;
   log: LogOptions;
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
   trustedProxies: string[];
@@ -73,6 +76,8 @@ export async function createServer(
     mailer: options.mailer,
     identityProviders: options.identityProviders,
   });
+  registerPostgresSync(app, options.database, guards);
+  registerAiRoutes(app, db, options.ai);
   scheduleCleanup(app, db);
   return app;
 }

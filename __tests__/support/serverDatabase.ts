@@ -16,3 +16,12 @@ export async function openTestDatabase() {
     },
   };
 }
+
+/** Every row of every table, as JSON. */
+export async function dumpDatabase(db) {
+  const rowsByTable = {};
+  for (const { name } of await db.introspection.getTables()) {
+    rowsByTable[name] = await db.selectFrom(name).selectAll().execute();
+  }
+  return JSON.stringify(rowsByTable);
+}
