@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Section } from '../../components/Section';
+import { SectionRow } from '../../components/SectionRow';
+import { useSyncStatus } from '../../context/SyncContext';
+import { formatCount, formatNumber } from '../../core/formatCount';
+import { formatDateTime } from '../../core/formatTime';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
+
+function ValueRow({
+  label,
+  value,
+}: {
+  label: string;
+  value: string;
+}): ReactElement {
+  return (
+    <SectionRow
+      label={label}
+      trailing={
+        <AppText color="mutedText" style={styles.value}>
+          {value}
+        </AppText>
+      }
+    />
+  );
+}
+
+export function SyncStatusSections(): ReactElement {
+  const { state, lastSyncAt, waitingCount, parkedItems, parkedCount, syncNow } =
+    useSyncStatus();
+  const { icon, text, needsAttention } = useSyncSummary();
+  const syncAction = useAsyncAction(syncNow);
+  const isDelayed = state === 'offline' || state === 'retrying';
+
+  return (
+    <>
+      <Section title="Status">
+        <SectionRow
+          icon={icon}
+          label={text}
+          color={needsAttention ? 'danger' : 'text'}
+          detail={
+            isDelayed
+              ? 'Your changes are saved on this device and will sync later.'
+              : undefined
+          }
+        />
+        <ValueRow
+          label="Last sync"
+          value={lastSyncAt === null ? 'Never' : formatDateTime(lastSyncAt)}
+        />
+        <ValueRow
+          label="Waiting"
+          value={
+            waitingCount === 0 ? 'Nothing' : formatCount(waitingCount, 'change')
+          }
+        />
+        <SectionRow label="Sync now" color="accent" onPress={syncAction.run} />
+      </Section>
+      {parkedCount > 0 && (
+        <Section
+          title={`Not synced (${formatNumber(parkedCount)})`}
+          footnote="The server didn’t accept these changes. They are kept on this device, and Sync now tries them again."
+        >
+          {parkedItems.map(({ id, description, reason }) => (
+            <SectionRow key={id} label={description} detail={reason} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { maxWidth: '65%', textAlign: 'right' },
+});
