@@ -35,7 +35,6 @@ function handleMessage(message: AppMessage): void {
     case 'setFocus':
       return message.isFocused ? view.focus() : view.contentDOM.blur();
     case 'runCommand':
-      view.focus();
       return runCommand(view, message.command);
     case 'setSearchQuery':
       view.dispatch({ effects: setSearchQuery.of(message.query) });
