@@ -2,6 +2,7 @@
 
 export const JSON_FORMAT_NAME = 'cuefolio';
 export const JSON_FORMAT_VERSION = 1;
+export const JSON_MIME_TYPE = 'application/json';
 
 /** Every line between these two holds one prompt. */
 export const JSON_PROMPTS_START_LINE = '"prompts":[';

@@ -13,6 +13,8 @@ export interface LibraryOutline {
   categories: Pick<Category, 'id' | 'name' | 'parentId'>[];
   tags: Pick<Tag, 'name' | 'color'>[];
   presets: InstructionPreset[];
+  /** Entries of these lists that a reader left out as invalid. */
+  damagedEntryCount?: number;
 }
 
 export const EMPTY_OUTLINE: LibraryOutline = {

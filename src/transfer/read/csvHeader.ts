@@ -9,6 +9,8 @@ export interface CsvHeader {
   delimiter: string;
   fieldIndexes: FieldIndexes;
   isOwnFormat: boolean;
+  /** The file has a space after each delimiter, as in `title, body`. */
+  isPadded: boolean;
   rowNumber: number;
   /** Index in the text of the first row after the header. */
   endOffset: number;
@@ -30,6 +32,7 @@ function parseHeaderCandidate(
     delimiter,
     fieldIndexes: findFieldIndexes(cells),
     isOwnFormat: CSV_COLUMNS.every(column => names.includes(column)),
+    isPadded: line.includes(`${delimiter} `),
   };
 }
 

@@ -1,7 +1,8 @@
 // Interprets parsed JSON: Cuefolio's own document, or another app's.
-import { isPlainObject, memoize } from 'es-toolkit';
+import { isPlainObject, memoize, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { normalizeName, normalizeText } from '../../core/normalizeText';
+import { getPresetTextError } from '../../core/presets';
 import {
   categoryFieldsSchema,
   presetFieldsSchema,
@@ -31,12 +32,10 @@ const tagSchema = tagFieldsSchema.extend({
 const presetSchema = z.object({
   id: z.string(),
   name: nameSchema.pipe(presetFieldsSchema.shape.name),
-  text: z.string().transform(normalizeText).pipe(presetFieldsSchema.shape.text),
-});
-const ownOutlineSchema = z.object({
-  categories: z.array(categorySchema).default([]),
-  tags: z.array(tagSchema).default([]),
-  presets: z.array(presetSchema).default([]),
+  text: z
+    .string()
+    .transform(normalizeText)
+    .refine(text => getPresetTextError(text) === null),
 });
 
 /** Chatbot UI keeps chat folders and prompt folders in one list. */
@@ -46,31 +45,43 @@ const promptFolderSchema = z.object({
   type: z.literal('prompt'),
 });
 
+function toArray(value: unknown): unknown[] {
+  return Array.isArray(value) ? value : [];
+}
+
+function parseValidEntries<Entry>(
+  list: unknown,
+  schema: z.ZodType<Entry>,
+): Entry[] {
+  return toArray(list).flatMap(entry => schema.safeParse(entry).data ?? []);
+}
+
 function parseOwnOutline(root: Record<string, unknown>): LibraryOutline {
   if (Number(root.formatVersion) > JSON_FORMAT_VERSION) {
     throw new UserFacingError(
       'This file was made by a newer version of Cuefolio. Update the app and try again.',
     );
   }
-  const result = ownOutlineSchema.safeParse(root);
-  if (!result.success) {
-    throw new UserFacingError(
-      `This file’s list of ${String(result.error.issues[0]?.path[0])} is damaged.`,
-    );
-  }
-  return result.data;
+  const lists = {
+    categories: parseValidEntries(root.categories, categorySchema),
+    tags: parseValidEntries(root.tags, tagSchema),
+    presets: parseValidEntries(root.presets, presetSchema),
+  };
+  const damagedEntryCount = sumBy(
+    Object.entries(lists),
+    ([name, validEntries]) => toArray(root[name]).length - validEntries.length,
+  );
+  return { ...lists, damagedEntryCount };
 }
 
 function getFolderNamesById(folders: unknown): Map<unknown, string> {
-  const promptFolders = (Array.isArray(folders) ? folders : []).flatMap(
-    folder => promptFolderSchema.safeParse(folder).data ?? [],
-  );
+  const promptFolders = parseValidEntries(folders, promptFolderSchema);
   return new Map(promptFolders.map(({ id, name }) => [id, name]));
 }
 
 function findRecords(json: unknown): unknown[] {
   if (!isPlainObject(json)) {
-    return Array.isArray(json) ? json : [];
+    return toArray(json);
   }
   if (Array.isArray(json.prompts)) {
     return json.prompts;

@@ -126,7 +126,7 @@ function parseRecord(
 
   const rawTitle = normalizeText(readString(fields.title, 'title'));
   const title = shortenName(
-    isOwnRecord ? rawTitle : rawTitle.trim().replaceAll('\n', ' '),
+    isOwnRecord ? rawTitle : rawTitle.trim().replace(/[\n\t]/g, ' '),
     MAX_TITLE_LENGTH,
   );
   const body = normalizeText(readString(fields.body, 'text'));

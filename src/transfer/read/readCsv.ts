@@ -14,10 +14,11 @@ function isBlank(cell: string): boolean {
   return !/\S/.test(cell);
 }
 
-function unescapeFormula(cell: string): string {
-  return cell.startsWith("'") && CSV_FORMULA_PATTERN.test(cell)
-    ? cell.slice(1)
-    : cell;
+function readCell(cell: string, { isPadded, isOwnFormat }: CsvHeader): string {
+  const text = isPadded ? cell.trimStart() : cell;
+  const isEscapedFormula =
+    isOwnFormat && text.startsWith("'") && CSV_FORMULA_PATTERN.test(text);
+  return isEscapedFormula ? text.slice(1) : text;
 }
 
 /** Returns null for an empty row and for a repeated header. */
@@ -32,6 +33,13 @@ function convertRow(
   if (cells.every(isBlank) || isEqual(cells, header.cells)) {
     return null;
   }
+  // After a space, a quotation mark does not open a cell, so the cell may have been split.
+  if (header.isPadded && cells.some(cell => /^ +"/.test(cell))) {
+    return {
+      rowNumber,
+      reason: 'Remove the space before its opening quotation mark.',
+    };
+  }
   if (!cells.slice(header.cells.length).every(isBlank)) {
     return {
       rowNumber,
@@ -39,7 +47,7 @@ function convertRow(
     };
   }
   const { isOwnFormat, fieldIndexes } = header;
-  const values = isOwnFormat ? cells.map(unescapeFormula) : cells;
+  const values = cells.map(cell => readCell(cell, header));
   return { rowNumber, isOwnFormat, fields: selectFields(values, fieldIndexes) };
 }
 

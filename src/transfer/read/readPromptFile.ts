@@ -7,7 +7,7 @@ import { formatFileSize } from '../formatFileSize';
 import {
   reportProgress,
   splitIntoPages,
-  type ProgressListener,
+  type TransferOptions,
 } from '../paging';
 import { EMPTY_OUTLINE, type LibraryOutline } from '../portableRecords';
 import { findDateOrder } from './parseDate';
@@ -55,7 +55,7 @@ function getTextLength(row: RawRow): number {
 export async function* readImportFile(
   file: ReadableFile,
   now: number,
-  onProgress?: ProgressListener,
+  { onProgress, signal }: TransferOptions = {},
 ): AsyncGenerator<PromptPage> {
   if (file.byteCount > MAX_IMPORT_FILE_BYTES) {
     throw new UserFacingError(
@@ -78,6 +78,9 @@ export async function* readImportFile(
       );
     }
     await reportProgress(onProgress, batch.fraction * READ_PROGRESS_SHARE);
+    if (signal?.aborted) {
+      return;
+    }
   }
   if (rows.length === 0) {
     throw new UserFacingError('This file holds no prompts.');

@@ -2,7 +2,7 @@ import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { UserFacingError } from '../../core/UserFacingError';
 import type { ReadableFile } from '../../device/files';
 
-const CHUNK_BYTES = 1024 * 1024;
+export const CHUNK_BYTES = 1024 * 1024;
 
 export const NOT_UTF8_MESSAGE =
   'This file isn’t UTF-8 text. Save it as UTF-8 JSON or as “CSV UTF-8” and try again.';

@@ -1,0 +1,82 @@
+// Import and restore. Each page commits by itself, and running a file again adds nothing twice,
+// so an interrupted run is finished by repeating it.
+import type {
+  ChangeTopic,
+  LibraryDatabase,
+  WriteTransaction,
+} from '../db/LibraryDatabase';
+import { computeContentHash } from '../db/promptRows';
+import type { ReadableFile } from '../device/files';
+import {
+  createImportRun,
+  type ImportRun,
+  type IncomingPage,
+} from './apply/addPrompts';
+import { importPage } from './apply/importPage';
+import { restorePage } from './apply/restorePage';
+import type { ImportResult } from './importResult';
+import { reportProgress, type TransferOptions } from './paging';
+import {
+  readBackupFile,
+  readImportFile,
+  type PromptPage,
+} from './read/readPromptFile';
+
+type PageWriter = (
+  tx: WriteTransaction,
+  page: IncomingPage,
+  run: ImportRun,
+) => Promise<void>;
+
+const CHANGED_TOPICS: ChangeTopic[] = [
+  'prompts',
+  'categories',
+  'tags',
+  'versions',
+  'presets',
+];
+
+async function writePages(
+  db: LibraryDatabase,
+  pages: AsyncIterable<PromptPage>,
+  writePage: PageWriter,
+  { onProgress, signal }: TransferOptions,
+): Promise<ImportResult> {
+  const run = createImportRun();
+  for await (const { outline, errors, fraction, ...page } of pages) {
+    if (signal?.aborted) {
+      break;
+    }
+    const prompts = page.prompts.map(prompt => ({
+      ...prompt,
+      id: prompt.id ?? db.crypto.createUuid(),
+      contentHash: computeContentHash(db.crypto, prompt),
+    }));
+    await db.write(CHANGED_TOPICS, tx =>
+      writePage(tx, { prompts, outline }, run),
+    );
+    run.result.errors.push(...errors);
+    run.result.damagedEntryCount = outline.damagedEntryCount ?? 0;
+    await reportProgress(onProgress, fraction);
+  }
+  return run.result;
+}
+
+/** Rejects with a UserFacingError, before it writes anything, if the file as a whole is unusable. */
+export function importFile(
+  db: LibraryDatabase,
+  file: ReadableFile,
+  options: TransferOptions = {},
+): Promise<ImportResult> {
+  const pages = readImportFile(file, db.getTime(), options);
+  return writePages(db, pages, importPage, options);
+}
+
+export function restoreBackup(
+  db: LibraryDatabase,
+  file: ReadableFile,
+  options: TransferOptions = {},
+): Promise<ImportResult> {
+  const pages = readBackupFile(file, db.getTime());
+  return writePages(db, pages, restorePage, options);
+}
