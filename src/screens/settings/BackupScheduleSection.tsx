@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Section } from '../../components/Section';
+import { SectionRow } from '../../components/SectionRow';
+import { Toggle } from '../../components/Toggle';
+import { formatRelativeTime } from '../../core/formatTime';
+import { BACKUP_HOURS_RANGE, SETTING_SCHEMAS } from '../../core/settings';
+import { useSetting } from '../../hooks/usePreference';
+import type { Backup } from '../../transfer/backup/backupFiles';
+import { StepperRow } from './StepperRow';
+
+interface BackupScheduleSectionProps {
+  /** Newest first; undefined while loading. */
+  backups: readonly Backup[] | undefined;
+}
+
+const TOGGLE_LABEL = 'Automatic backups';
+const DEFAULT_BACKUP_HOURS = SETTING_SCHEMAS.backupHours.parse(undefined);
+const ENABLED_HOURS_RANGE = { ...BACKUP_HOURS_RANGE, min: 1 };
+
+export function BackupScheduleSection({
+  backups,
+}: BackupScheduleSectionProps): ReactElement {
+  const [backupHours, setBackupHours] = useSetting('backupHours');
+  const isEnabled = backupHours > 0;
+
+  return (
+    <Section
+      title="Schedule"
+      footnote={
+        isEnabled
+          ? 'A backup is made when you open Cuefolio, if one is due and your library has changed.'
+          : undefined
+      }
+    >
+      <SectionRow
+        label={TOGGLE_LABEL}
+        trailing={
+          <Toggle
+            label={TOGGLE_LABEL}
+            value={isEnabled}
+            onChange={value => setBackupHours(value ? DEFAULT_BACKUP_HOURS : 0)}
+          />
+        }
+      />
+      {isEnabled && (
+        <StepperRow
+          label="Interval"
+          value={backupHours}
+          valueText={`${backupHours} hr`}
+          range={ENABLED_HOURS_RANGE}
+          onChange={setBackupHours}
+        />
+      )}
+      <SectionRow
+        label="Last backup"
+        trailing={
+          backups && (
+            <AppText color="mutedText">
+              {backups[0] ? formatRelativeTime(backups[0].createdAt) : 'Never'}
+            </AppText>
+          )
+        }
+      />
+    </Section>
+  );
+}
