@@ -1,4 +1,10 @@
 const ESM_ONLY_PACKAGES = ['jose', 'uuid', '@exodus/bytes', '@noble/hashes'];
+const REACT_NATIVE_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+];
 
 const nodeProject = {
   testEnvironment: 'node',
@@ -20,6 +26,26 @@ const nodeProject = {
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/seedPropertyTests.ts'],
 };
 
+/** Renders components as `platform` does, through the app's own Babel configuration. */
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['<rootDir>/__tests__/phone/**/*.test.{ts,tsx}'],
+    transformIgnorePatterns: [
+      `node_modules/(?!(${[...ESM_ONLY_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')})/)`,
+    ],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+      '<rootDir>/__tests__/support/setUpNativeLibraries.ts',
+      '<rootDir>/__tests__/support/removeNonHermesApis.ts',
+    ],
+  };
+}
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -38,5 +64,7 @@ module.exports = {
         '<rootDir>/__tests__/{server,integration,dev,scripts}/**/*.test.ts',
       ],
     },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };

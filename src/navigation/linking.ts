@@ -21,9 +21,7 @@ export function isAppLink(url: string): boolean {
 
 /** Returns null for a malformed link. */
 export function parsePromptLink(appLink: string): PromptLink | null {
-  const state = getStateFromPath(
-    appLink.slice(LINK_PREFIX.length),
-    LINKING_CONFIG,
-  );
+  const pathAndQuery = appLink.slice(LINK_PREFIX.length).replace(/#.*/, '');
+  const state = getStateFromPath(pathAndQuery, LINKING_CONFIG);
   return promptLinkSchema.safeParse(state?.routes[0]?.params).data ?? null;
 }

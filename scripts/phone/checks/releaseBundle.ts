@@ -41,6 +41,7 @@ export async function checkReleaseBundle(
       '--minify=false',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
+      `--assets-dest=${outputDirectory}`,
       ...metroArgs,
     ],
     QUIET_OPTIONS,
