@@ -24,7 +24,11 @@ export function openNodeConnection(path: string = ':memory:'): SqlConnection {
       const changes = database.get('SELECT changes() AS rowCount');
       return { rows, rowsAffected: Number(changes?.rowCount) };
     },
-    close: async () => database.close(),
+    async close() {
+      if (database.isOpen) {
+        database.close();
+      }
+    },
   };
 }
 
