@@ -1,5 +1,4 @@
 // A loopback server that answers in each AI vendor's wire format. dev/README.md lists its triggers.
-import cors from '@fastify/cors';
 import { attempt, chunk } from 'es-toolkit';
 import Fastify, {
   type FastifyInstance,
@@ -13,6 +12,7 @@ import {
   type BuiltinModel,
 } from '../../server/ai/builtinModel';
 import type { VendorKind } from '../../src/core/records';
+import { allowPreviewOrigin, LOOPBACK_HOST } from '../loopback';
 import { planReply, type ReplyPlan } from './planReply';
 import { anthropicSimulator } from './vendors/anthropic';
 import {
@@ -139,11 +139,11 @@ export async function startAiStandIn({
   port = 0,
 }: { port?: number } = {}): Promise<AiStandIn> {
   const app = Fastify({ forceCloseConnections: true });
-  await app.register(cors);
+  allowPreviewOrigin(app);
   for (const [name, simulator] of Object.entries(SIMULATORS)) {
     registerVendorRoutes(app, `test-${name}-`, simulator);
   }
-  const url = await app.listen({ host: '127.0.0.1', port });
+  const url = await app.listen({ host: LOOPBACK_HOST, port });
 
   return {
     url,

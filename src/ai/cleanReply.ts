@@ -7,7 +7,7 @@ const REASONING_BLOCK_PATTERN =
 const UNOPENED_REASONING_PATTERN = /^[\s\S]*?<\/think>(?:\n|$)/;
 
 const INTRODUCTION_PATTERNS = [
-  /^(?:(?:sure|certainly|of course|absolutely|okay)\b[,.!]? *)?(?:here(?:['’]s| is)|below is) (?:the|your|an?) [\w ,-]{0,40}\b(?:prompt|version|draft)\b[^\n{]{0,80}:[ \t]*\n/i,
+  /^(?:(?:sure|certainly|of course|absolutely|okay)\b[,.!]? *)?(?:here(?:['’]s| is)|below is) [\w ,-]{0,40}\b(?:(?:improved|revised|rewritten|edited|refined) (?:prompt|version|draft)|version of (?:the|your) (?:prompt|draft))\b[^\n{]{0,80}:[ \t]*\n/i,
   /^[#* ]*(?:improved|revised|rewritten|edited|refined) (?:prompt|version|draft)[:* ]*\n/i,
 ];
 const CLOSING_REMARK_PATTERN =

@@ -62,10 +62,10 @@ interface ImproveDependencies {
   getBuiltinInfo(): Promise<BuiltinInfo>;
 }
 
-function findInputError({
+export function findInputError({
   body,
   instruction = '',
-}: ImproveOptions): ImproveErrorCode | null {
+}: Pick<ImproveOptions, 'body' | 'instruction'>): ImproveErrorCode | null {
   if (body.trim() === '') {
     return 'emptyBody';
   }

@@ -1,21 +1,12 @@
 // OpenAI's Responses API.
 import { z } from 'zod';
 import { HTTP_OK, type EventReader, type ReplyOutcome } from '../ReplyFormat';
-import { classifyStopReason } from './classification';
 import { classifyOpenAiError } from './openAiErrors';
 import {
   buildBearerHeaders,
   type ModelPage,
   type VendorApi,
 } from './VendorApi';
-
-const INCOMPLETE_REASONS = new Map<string, ReplyOutcome>([
-  ['max_output_tokens', 'truncated'],
-  ['max_messages', 'truncated'],
-  ['reasoning_deadline_exceeded', 'truncated'],
-  ['steered', 'truncated'],
-  ['content_filter', 'refused'],
-]);
 
 /** The model list has no capability field. */
 const NON_TEXT_MODEL_PATTERN =
@@ -46,15 +37,16 @@ const modelPageSchema = z.object({
 
 function readOutcome(event: unknown): ReplyOutcome {
   const { response } = finalEventSchema.parse(event);
-  if (response.status === 'completed') {
-    return 'complete';
+  switch (response.status) {
+    case 'completed':
+      return 'complete';
+    case 'incomplete':
+      return response.incomplete_details?.reason === 'content_filter'
+        ? 'refused'
+        : 'truncated';
+    default:
+      return classifyOpenAiError(HTTP_OK, { error: response.error });
   }
-  return (
-    classifyStopReason(
-      INCOMPLETE_REASONS,
-      response.incomplete_details?.reason,
-    ) ?? classifyOpenAiError(HTTP_OK, { error: response.error })
-  );
 }
 
 function createEventReader(): EventReader {
