@@ -34,7 +34,8 @@ function createWorkletsPlugin(): Plugin {
           babelrc: false,
           configFile: false,
           sourceMaps: true,
-          parserOpts: { plugins: ['jsx'] },
+          // The dependency scan passes the app's sources before their types are removed.
+          parserOpts: { plugins: ['jsx', 'typescript'] },
           plugins: [
             ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
           ],
