@@ -1,13 +1,6 @@
 // The time-limited diff that the line, passage and word diffs share.
 import { diffArrays } from 'diff';
 
-export type DiffKind = 'unchanged' | 'removed' | 'added';
-
-export interface DiffSegment {
-  kind: DiffKind;
-  text: string;
-}
-
 /** A run of matching items, or everything that was replaced between two such runs. */
 export interface Hunk<Item> {
   isMatch: boolean;

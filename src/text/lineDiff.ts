@@ -1,8 +1,5 @@
-import {
-  diffSequences,
-  type DiffKind,
-  type DiffSegment,
-} from './diffSequences';
+import type { DiffKind, DiffSegment } from './diffSegment';
+import { diffSequences } from './diffSequences';
 
 const LINE_DIFF_TIMEOUT_MS = 300;
 

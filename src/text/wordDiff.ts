@@ -1,4 +1,5 @@
-import { diffSequences, type DiffSegment } from './diffSequences';
+import type { DiffSegment } from './diffSegment';
+import { diffSequences } from './diffSequences';
 
 // Chinese and Japanese have no spaces, so each of their characters is a word.
 const CJK_CHARACTER = '[\\u3040-\\u30ff\\u3400-\\u9fff]';

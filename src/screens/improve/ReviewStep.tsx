@@ -1,0 +1,163 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+import { PROVIDER_NAMES } from '../../ai/providerMetadata';
+import { checkVariables } from '../../ai/variableCheck';
+import { Button } from '../../components/Button';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SheetContent } from '../../components/SheetContent';
+import { TextField } from '../../components/TextField';
+import type { ProviderKind } from '../../core/records';
+import type { ImproveSession } from '../../improve/ImproveSession';
+import { getSelectedAttempt } from '../../improve/sessionState';
+import { SPACING } from '../../theme/layout';
+import { TEXT_VARIANTS } from '../../theme/typography';
+import { ChangesView } from './ChangesView';
+import { CompareView } from './CompareView';
+import { DecisionButtons } from './DecisionButtons';
+import { NoticeBanner } from './NoticeBanner';
+import { RefineBar } from './RefineBar';
+import { ReviewSummary } from './ReviewSummary';
+import { SuggestionMenu } from './SuggestionMenu';
+
+const VIEW_OPTIONS = [
+  { value: 'compare', label: 'Compare' },
+  { value: 'changes', label: 'Changes' },
+  { value: 'edit', label: 'Edit' },
+] as const;
+
+type ReviewView = (typeof VIEW_OPTIONS)[number]['value'];
+
+interface ReviewStepProps {
+  title: string;
+  action?: ReactNode;
+  session: ImproveSession;
+  onImproveAgain(providerKind: ProviderKind): void;
+  onFinish(): void;
+}
+
+export function ReviewStep({
+  title,
+  action,
+  session,
+  onImproveAgain,
+  onFinish,
+}: ReviewStepProps): ReactElement {
+  const attempt = useStore(session.store, getSelectedAttempt);
+  const [view, setView] = useState<ReviewView>('compare');
+  const [isSuggestionFocused, setIsSuggestionFocused] = useState(false);
+  // A small phone has about 240 points above the keyboard, so only the focused field's controls stay.
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const { originalBody, reviewedText, providerKind, model } = attempt;
+  const variableCheck = checkVariables(originalBody, reviewedText);
+
+  const footer =
+    isKeyboardVisible && isSuggestionFocused ? (
+      <Button label="Done" size="small" onPress={Keyboard.dismiss} />
+    ) : (
+      <>
+        <NoticeBanner session={session} />
+        <RefineBar session={session} />
+        {!isKeyboardVisible && (
+          <DecisionButtons
+            session={session}
+            hasWarning={variableCheck.hasWarning}
+            onImproveAgain={() => onImproveAgain(providerKind)}
+            onFinish={onFinish}
+          />
+        )}
+      </>
+    );
+
+  return (
+    <SheetContent
+      title={title}
+      subtitle={`${PROVIDER_NAMES[providerKind]} · ${model}`}
+      action={
+        <>
+          {action}
+          <SuggestionMenu
+            attempt={attempt}
+            onTryAgain={() => session.showStep('choose')}
+          />
+        </>
+      }
+      footer={footer}
+    >
+      {/* Scrolls only when large text or a short screen leaves the view less than its minimum height. */}
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+      >
+        <View style={styles.controls}>
+          <ReviewSummary
+            key={attempt.id}
+            attempt={attempt}
+            variableCheck={variableCheck}
+            onFix={() => session.fixVariables()}
+          />
+          {!isKeyboardVisible && (
+            <SegmentedControl
+              label="View"
+              options={VIEW_OPTIONS}
+              value={view}
+              onChange={setView}
+            />
+          )}
+        </View>
+        <View
+          key={attempt.id}
+          style={[
+            styles.view,
+            view !== 'changes' && styles.spaced,
+            isKeyboardVisible && styles.compact,
+          ]}
+        >
+          <View style={StyleSheet.absoluteFill}>
+            {view === 'compare' && (
+              <CompareView
+                original={originalBody}
+                suggestion={reviewedText}
+                isComplete
+              />
+            )}
+            {view === 'changes' && (
+              <ChangesView
+                attempt={attempt}
+                variableCheck={variableCheck}
+                onDropChanges={(passages, ids) =>
+                  session.dropChanges(passages, ids)
+                }
+              />
+            )}
+            {view === 'edit' && (
+              <TextField
+                label="Suggestion"
+                isLabelHidden
+                multiline
+                value={reviewedText}
+                onChangeText={text => session.editSuggestion(text)}
+                onFocus={() => setIsSuggestionFocused(true)}
+                onBlur={() => setIsSuggestionFocused(false)}
+                containerStyle={styles.fill}
+                boxStyle={styles.fill}
+                style={TEXT_VARIANTS.code}
+              />
+            )}
+          </View>
+        </View>
+      </ScrollView>
+    </SheetContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+  controls: { gap: SPACING.md },
+  view: { flexGrow: 1, minHeight: 140 },
+  spaced: { marginTop: SPACING.md },
+  compact: { minHeight: 72 },
+  fill: { flex: 1 },
+});

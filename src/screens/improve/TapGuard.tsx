@@ -1,0 +1,34 @@
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const GUARD_DURATION_MS = 300;
+
+/**
+ * Absorbs taps just after mounting. Improve, Stop and Accept replace each other in one position,
+ * so such a tap was aimed at the previous button.
+ */
+export function TapGuard({ children }: PropsWithChildren): ReactElement {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), GUARD_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View>
+      {children}
+      {isActive && (
+        <View
+          onStartShouldSetResponder={() => true}
+          style={StyleSheet.absoluteFill}
+          collapsable={false}
+        />
+      )}
+    </View>
+  );
+}
