@@ -11,6 +11,7 @@ import {
 } from '../../db/insertPrompts';
 import type { WriteTransaction } from '../../db/LibraryDatabase';
 import { insertMissingTags } from '../../db/tagLinks';
+import { getTrashCutoff } from '../../db/trash';
 import { createImportResult, type ImportResult } from '../importResult';
 import type { LibraryOutline } from '../portableRecords';
 import type { ParsedPrompt } from '../read/parseRecord';
@@ -87,8 +88,12 @@ export async function addPrompts(
 
   const newPrompts: NewPrompt[] = [];
   for (const prompt of prompts) {
+    // With its original deletion date, such a prompt would be purged on arrival.
+    const isExpired =
+      prompt.deletedAt !== null && prompt.deletedAt <= getTrashCutoff(tx.now);
     newPrompts.push({
       ...prompt,
+      deletedAt: isExpired ? tx.now : prompt.deletedAt,
       categoryId: await resolveCategory(prompt),
       tagIds: prompt.tags.map(name => getTag(name).id),
       versions: buildVersions(tx, prompt),
