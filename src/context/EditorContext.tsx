@@ -84,7 +84,7 @@ export function useDocumentValue<Value>(
   select: (document: EditorDocument) => Value,
 ): Value | undefined {
   return useEditorState(({ documents }) => {
-    const document = documents[promptId];
+    const document = documents.get(promptId);
     return document && select(document);
   });
 }

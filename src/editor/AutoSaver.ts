@@ -2,19 +2,18 @@
 import { limitAsync, noop, pick } from 'es-toolkit';
 import { deleteDraft, saveDraft } from '../db/drafts';
 import type { LibraryDatabase } from '../db/LibraryDatabase';
-import { savePrompt, type SaveInput } from '../db/savePrompt';
+import { savePrompt, type SaveInput, type SaveResult } from '../db/savePrompt';
 import { applySaveResult, type EditorDocument } from './editorDocument';
 import { updateDocument, type EditorStore } from './editorStore';
 
 const DRAFT_DELAY_MS = 600;
 const RETRY_DELAY_MS = 5_000;
 
-export interface AutoSaverOptions {
+interface AutoSaverOptions {
   db: LibraryDatabase;
   store: EditorStore;
   getSaveDelayMs(): number;
-  /** The stored text had changed, so the editor's text became a `merge` version. */
-  onConflict(promptId: string): void;
+  onSaved(promptId: string, result: SaveResult): void;
 }
 
 function getSaveInput(document: EditorDocument): SaveInput {
@@ -27,7 +26,7 @@ export class AutoSaver {
   private saveTimer: ReturnType<typeof setTimeout> | undefined;
   /** Serializes the writes, so that none carries a base that an earlier one is about to replace. */
   private readonly runExclusively = limitAsync(
-    (task: () => Promise<unknown>) => task(),
+    (task: () => Promise<void>) => task(),
     1,
   );
 
@@ -36,23 +35,24 @@ export class AutoSaver {
   recordEdit(promptId: string): void {
     this.editedIds.add(promptId);
     this.scheduleSave(this.options.getSaveDelayMs());
-    this.draftTimer ??= setTimeout(() => this.saveDrafts(), DRAFT_DELAY_MS);
+    this.draftTimer ??= setTimeout(() => {
+      this.draftTimer = undefined;
+      // A save reports its failure and is retried, which a draft is not.
+      this.saveDrafts().catch(() => this.saveInBackground());
+    }, DRAFT_DELAY_MS);
   }
 
   /** Rejects if a write fails; the text then stays in the editor, and the save is retried. */
   async saveAll(): Promise<void> {
-    this.cancelTimers();
-    await this.runExclusively(async () => {
-      const results = await Promise.allSettled(
-        [...this.editedIds].map(promptId => this.saveDocument(promptId)),
-      );
-      const failure = results.find(result => result.status === 'rejected');
-      if (failure) {
-        this.saveDrafts();
-        this.scheduleSave(RETRY_DELAY_MS);
-        throw failure.reason;
-      }
-    });
+    clearTimeout(this.saveTimer);
+    try {
+      await this.writeEditedDocuments(input => this.saveVersion(input));
+    } catch (error) {
+      this.scheduleSave(RETRY_DELAY_MS);
+      // A draft is the smaller write, so it may still succeed.
+      await this.saveDrafts().catch(noop);
+      throw error;
+    }
   }
 
   /** For callers that need no result: the footer reports a failure. */
@@ -60,53 +60,50 @@ export class AutoSaver {
     this.saveAll().catch(noop);
   }
 
-  private cancelTimers(): void {
-    clearTimeout(this.saveTimer);
-    clearTimeout(this.draftTimer);
-    this.draftTimer = undefined;
-  }
-
   private scheduleSave(delayMs: number): void {
     clearTimeout(this.saveTimer);
     this.saveTimer = setTimeout(() => this.saveInBackground(), delayMs);
   }
 
-  private getEditedDocuments(): EditorDocument[] {
-    const { documents } = this.options.store.getState();
-    return [...this.editedIds].flatMap(promptId => documents[promptId] ?? []);
+  /** Tries every document, then rejects with the first failure. */
+  private writeEditedDocuments(
+    write: (input: SaveInput) => Promise<void>,
+  ): Promise<void> {
+    return this.runExclusively(async () => {
+      const { documents } = this.options.store.getState();
+      const writes = [...this.editedIds].map(promptId => {
+        const document = documents.get(promptId);
+        return document
+          ? write(getSaveInput(document))
+          : this.discardDraft(promptId);
+      });
+      await Promise.allSettled(writes);
+      await Promise.all(writes);
+    });
   }
 
-  /** A failure is not reported, because the save that follows reports its own. */
-  private saveDrafts(): void {
-    this.draftTimer = undefined;
-    this.runExclusively(() =>
-      Promise.allSettled(
-        this.getEditedDocuments().map(document =>
-          saveDraft(this.options.db, getSaveInput(document)),
-        ),
-      ),
+  private saveDrafts(): Promise<void> {
+    return this.writeEditedDocuments(input =>
+      saveDraft(this.options.db, input),
     );
   }
 
-  private async saveDocument(promptId: string): Promise<void> {
-    const { db, store, onConflict } = this.options;
-    const submitted = store.getState().documents[promptId];
+  /** For a tab that was closed after its edits were undone. */
+  private async discardDraft(promptId: string): Promise<void> {
+    this.editedIds.delete(promptId);
+    await deleteDraft(this.options.db, promptId);
+  }
+
+  private async saveVersion(input: SaveInput): Promise<void> {
+    const { db, store, onSaved } = this.options;
+    const { promptId } = input;
     this.editedIds.delete(promptId);
     try {
-      if (!submitted) {
-        // The edits were undone and the tab closed, so their draft is obsolete.
-        return await deleteDraft(db, promptId);
-      }
-      const { text, isConflict } = await savePrompt(
-        db,
-        getSaveInput(submitted),
-      );
+      const result = await savePrompt(db, input);
       updateDocument(store, promptId, document =>
-        applySaveResult(document, submitted.text, text),
+        applySaveResult(document, input.text, result.text),
       );
-      if (isConflict) {
-        onConflict(promptId);
-      }
+      onSaved(promptId, result);
     } catch (error) {
       this.editedIds.add(promptId);
       updateDocument(store, promptId, document => ({

@@ -76,7 +76,7 @@ export class DocumentReplicator {
       ...this.pageTexts.keys(),
       ...this.snapshots.keys(),
     ])) {
-      if (!documents[promptId]) {
+      if (!documents.has(promptId)) {
         this.pageTexts.delete(promptId);
         this.snapshots.delete(promptId);
         this.sentDocument = null;

@@ -10,7 +10,7 @@ import {
   getSettingPreference,
   type PreferenceStore,
 } from '../device/preferenceStore';
-import { AutoSaver, type AutoSaverOptions } from './AutoSaver';
+import { AutoSaver } from './AutoSaver';
 import {
   applyBodyEdit,
   createNewDocument,
@@ -30,11 +30,11 @@ import {
 import { reloadDocuments, restoreDocuments } from './loadDocuments';
 import { TABS_PREFERENCE } from './tabs';
 
-interface EditorSessionOptions extends Pick<
-  AutoSaverOptions,
-  'db' | 'onConflict'
-> {
+interface EditorSessionOptions {
+  db: LibraryDatabase;
   preferences: PreferenceStore;
+  /** The stored text had changed, so the editor's text became a `merge` version. */
+  onConflict(promptId: string): void;
 }
 
 export class EditorSession {
@@ -54,7 +54,13 @@ export class EditorSession {
     this.autoSaver = new AutoSaver({
       db,
       store: this.store,
-      onConflict,
+      onSaved: (promptId, { isConflict }) => {
+        // Reloading skipped this document while it had unsaved text.
+        this.reloadInBackground();
+        if (isConflict) {
+          onConflict(promptId);
+        }
+      },
       getSaveDelayMs: () =>
         preferences.getValue(getSettingPreference('autoSaveSeconds')) * 1_000,
     });
@@ -74,10 +80,9 @@ export class EditorSession {
   /** Follows the library's changes, and stores the tabs whenever they change. */
   subscribeToChanges(): Unsubscribe {
     const { db, store, preferences } = this;
-    // Neither failure loses text, and the next change tries again.
     const unsubscribeFromLibrary = db.subscribe(topics => {
       if (topics.includes('prompts')) {
-        this.runExclusively(() => reloadDocuments(db, store)).catch(noop);
+        this.reloadInBackground();
       }
     });
     const unsubscribeFromStore = store.subscribe(({ tabs }, previous) => {
@@ -170,7 +175,12 @@ export class EditorSession {
   }
 
   getDocument(promptId: string): EditorDocument | undefined {
-    return this.store.getState().documents[promptId];
+    return this.store.getState().documents.get(promptId);
+  }
+
+  /** A failure loses no text, and the next change tries again. */
+  private reloadInBackground(): void {
+    this.runExclusively(() => reloadDocuments(this.db, this.store)).catch(noop);
   }
 
   private switchToDocument(document: EditorDocument): void {

@@ -1,5 +1,4 @@
 // The observable state of the editing session.
-import { omit } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   isDirty,
@@ -17,7 +16,7 @@ import {
 export interface EditorState {
   tabs: Tabs;
   /** One per tab, by prompt id. */
-  documents: Record<string, EditorDocument>;
+  documents: ReadonlyMap<string, EditorDocument>;
   /** True from opening or editing a prompt until the user leaves the editor. */
   isInUse: boolean;
 }
@@ -27,7 +26,7 @@ export type EditorStore = StoreApi<EditorState>;
 export function createEditorStore(): EditorStore {
   return createStore<EditorState>(() => ({
     tabs: NO_TABS,
-    documents: {},
+    documents: new Map(),
     isInUse: false,
   }));
 }
@@ -37,7 +36,7 @@ export function getActiveDocument({
   documents,
 }: EditorState): EditorDocument | undefined {
   const [activeId] = tabs.recentIds;
-  return activeId === undefined ? undefined : documents[activeId];
+  return activeId === undefined ? undefined : documents.get(activeId);
 }
 
 /** Does nothing if the tab has been closed. */
@@ -47,10 +46,10 @@ export function updateDocument(
   update: (document: EditorDocument) => EditorDocument,
 ): void {
   const { documents } = store.getState();
-  const document = documents[promptId];
+  const document = documents.get(promptId);
   if (document) {
     store.setState({
-      documents: { ...documents, [promptId]: update(document) },
+      documents: new Map(documents).set(promptId, update(document)),
     });
   }
 }
@@ -58,7 +57,7 @@ export function updateDocument(
 export function removeDocument(store: EditorStore, promptId: string): void {
   store.setState(({ tabs, documents }) => ({
     tabs: removeTab(tabs, promptId),
-    documents: omit(documents, [promptId]),
+    documents: new Map([...documents].filter(([id]) => id !== promptId)),
   }));
 }
 
@@ -69,13 +68,13 @@ export function activateDocument(
 ): void {
   store.setState(state => ({
     tabs: activateTab(state.tabs, document.promptId),
-    documents: { ...state.documents, [document.promptId]: document },
+    documents: new Map(state.documents).set(document.promptId, document),
     isInUse: true,
   }));
 
   const { tabs, documents } = store.getState();
   let keptCount = 1;
-  for (const other of tabs.recentIds.slice(1).map(id => documents[id]!)) {
+  for (const other of tabs.recentIds.slice(1).map(id => documents.get(id)!)) {
     const isExcess = keptCount >= MAX_OPEN_TABS && !isDirty(other);
     if (isExcess || isUntouchedNewPrompt(other)) {
       removeDocument(store, other.promptId);

@@ -1,5 +1,4 @@
 // Reads the open prompts from the library: at launch, and after other code has written to it.
-import { keyBy } from 'es-toolkit';
 import { listDrafts } from '../db/drafts';
 import type { LibraryDatabase } from '../db/LibraryDatabase';
 import {
@@ -28,18 +27,17 @@ export async function restoreDocuments(
 ): Promise<string[]> {
   const prompts = await getPrompts(db, tabs.promptIds);
   const drafts = await listDrafts(db);
-  const documents = keyBy(
+  const documents = new Map(
     [
       ...prompts
-        .map(createStoredDocument)
-        .filter(({ isInTrash }) => !isInTrash),
+        .filter(prompt => prompt.deletedAt === null)
+        .map(createStoredDocument),
       ...drafts,
-    ],
-    document => document.promptId,
+    ].map(document => [document.promptId, document]),
   );
   store.setState({
     documents,
-    tabs: reconcileTabs(tabs, Object.keys(documents)),
+    tabs: reconcileTabs(tabs, [...documents.keys()]),
   });
   return drafts.map(draft => draft.promptId);
 }
@@ -58,7 +56,7 @@ export async function reloadDocuments(
   db: LibraryDatabase,
   store: EditorStore,
 ): Promise<void> {
-  const savedDocuments = Object.values(store.getState().documents).filter(
+  const savedDocuments = [...store.getState().documents.values()].filter(
     document => getSaveState(document) === 'saved',
   );
   const headers = await getPromptHeaders(
@@ -73,7 +71,7 @@ export async function reloadDocuments(
     const { promptId, isInTrash } = document;
     const prompt = await getPrompt(db, promptId);
     const wasEditedMeanwhile =
-      store.getState().documents[promptId] !== document;
+      store.getState().documents.get(promptId) !== document;
     if (wasEditedMeanwhile) {
       continue;
     }

@@ -1,0 +1,76 @@
+// An editing session on a real database. Its callers use Jest's fake timers.
+import { sql } from 'kysely';
+import { openNodeLibrary } from '../../dev/nodeLibrary';
+import { getPrompt } from '../../src/db/prompts';
+import { createPrompt, savePrompt } from '../../src/db/savePrompt';
+import { loadPreferenceStore } from '../../src/device/preferenceStore';
+import { EditorSession } from '../../src/editor/EditorSession';
+
+/** Lets pending database work finish, without advancing the clock. */
+export function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
+}
+
+async function startSession(db, storedItems) {
+  const preferences = await loadPreferenceStore({
+    getAllItems: async () => storedItems,
+    setItem: async (key, value) => {
+      storedItems[key] = value;
+    },
+  });
+  const onConflict = jest.fn();
+  const session = new EditorSession({ db, preferences, onConflict });
+  const unsubscribe = session.subscribeToChanges();
+  await session.restoreTabs();
+
+  return {
+    db,
+    session,
+    preferences,
+    onConflict,
+    getTabs: () => session.store.getState().tabs,
+    getBody: promptId => session.getDocument(promptId).text.body,
+    getStoredBody: async promptId => (await getPrompt(db, promptId)).body,
+
+    /** Oldest first. */
+    listVersions: promptId =>
+      db.read
+        .selectFrom('promptVersions')
+        .select(['source', 'body'])
+        .where('promptId', '=', promptId)
+        .orderBy('sequence')
+        .execute(),
+
+    async openStoredPrompt(body) {
+      const promptId = await createPrompt(db, { title: 'Title', body });
+      await session.openPrompt(promptId);
+      return promptId;
+    },
+
+    typeText(promptId, text) {
+      const previousBody = session.getDocument(promptId).text.body;
+      session.editBody(promptId, { previousBody, body: previousBody + text });
+    },
+
+    /** Changes the prompt as a pull from another device does. */
+    async saveElsewhere(promptId, changes) {
+      const base = await getPrompt(db, promptId);
+      await savePrompt(db, { promptId, base, text: { ...base, ...changes } });
+      await flushPromises();
+    },
+
+    setWritable: isWritable =>
+      sql.raw(`PRAGMA query_only = ${!isWritable}`).execute(db.read),
+
+    /** Abandons this session without a final save, and starts another on the same storage. */
+    killAndRelaunch() {
+      unsubscribe();
+      jest.clearAllTimers();
+      return startSession(db, storedItems);
+    },
+  };
+}
+
+export async function launchEditor() {
+  return startSession(await openNodeLibrary(), {});
+}
