@@ -1,8 +1,9 @@
 // An editing session on a real database. Its callers use Jest's fake timers.
 import { sql } from 'kysely';
 import { openNodeLibrary } from '../../dev/nodeLibrary';
+import { upsertPromptRows } from '../../src/db/promptRows';
 import { getPrompt } from '../../src/db/prompts';
-import { createPrompt, savePrompt } from '../../src/db/savePrompt';
+import { createPrompt } from '../../src/db/savePrompt';
 import { loadPreferenceStore } from '../../src/device/preferenceStore';
 import { EditorSession } from '../../src/editor/EditorSession';
 
@@ -54,8 +55,12 @@ async function startSession(db, storedItems) {
 
     /** Changes the prompt as a pull from another device does. */
     async saveElsewhere(promptId, changes) {
-      const base = await getPrompt(db, promptId);
-      await savePrompt(db, { promptId, base, text: { ...base, ...changes } });
+      const prompt = await getPrompt(db, promptId);
+      await db.write(['prompts'], tx =>
+        upsertPromptRows(tx, [
+          { ...prompt, ...changes, contentHash: undefined },
+        ]),
+      );
       await flushPromises();
     },
 

@@ -7,6 +7,7 @@ import {
   changeDocumentTags,
   setDocumentCategory,
 } from '../../editor/organizeDocument';
+import { ImproveSheet } from '../improve/ImproveSheet';
 import { CategoryPickerSheet } from '../organize/CategoryPickerSheet';
 import { TagPickerSheet } from '../organize/TagPickerSheet';
 import { FindSheet } from './FindSheet';
@@ -34,6 +35,11 @@ export function EditorSheets({ promptId }: { promptId: string }): ReactElement {
           closeSheet();
           bridge.setFocus(true);
         }}
+      />
+      <ImproveSheet
+        isOpen={openSheet === 'improve'}
+        onClose={closeSheet}
+        promptId={promptId}
       />
       <CategoryPickerSheet
         isOpen={openSheet === 'category'}
