@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/layout';
 import { AppText } from './AppText';
 import { HighlightPressable } from './HighlightPressable';
@@ -22,6 +23,7 @@ interface BannerProps {
 export function Banner({ tone, message, action }: BannerProps): ReactElement {
   const styles = useStyles();
   const { icon, color } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : null);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

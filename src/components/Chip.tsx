@@ -35,7 +35,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const { tagColors, scheme } = useTheme();
-  const contentColor = isSelected ? 'onPrimary' : 'text';
+  const contentColor = isSelected && !tagColor ? 'onPrimary' : 'text';
   const leadingIcon = isSelected ? 'checkmark' : icon;
 
   return (

@@ -28,7 +28,7 @@ export function DialogFrame({
 }: DialogFrameProps): ReactElement {
   const styles = useStyles();
   useBackButton(true, onCancel);
-  useModalRegistration(true);
+  useModalRegistration(true, onCancel);
 
   return (
     <KeyboardAvoidingView

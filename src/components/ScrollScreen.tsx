@@ -1,6 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { createStylesHook } from '../context/ThemeContext';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/layout';
 import { Screen } from './Screen';
@@ -18,43 +21,38 @@ export function ScrollScreen({
   children,
   ...headerProps
 }: ScrollScreenProps): ReactElement {
+  const styles = useStyles();
   const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+
   return (
     <Screen>
       <ScreenHeader {...headerProps} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={SPACING.sm - bottomInset}
-        style={styles.fill}
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + SPACING.xl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.column,
+          styles.content,
+          !footer && { paddingBottom: bottomInset },
+        ]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.column,
-            styles.content,
-            !footer && { paddingBottom: bottomInset },
-          ]}
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset - SPACING.sm }}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}
         >
-          {children}
-        </ScrollView>
-        {footer ? (
-          <View
-            style={[
-              styles.column,
-              styles.footer,
-              { paddingBottom: bottomInset },
-            ]}
-          >
-            {footer}
-          </View>
-        ) : null}
-      </KeyboardAvoidingView>
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
+const useStyles = createStylesHook(({ colors }) => ({
   column: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
@@ -62,5 +60,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   content: { gap: SPACING.xl, paddingVertical: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.sm },
-});
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    backgroundColor: colors.canvas,
+  },
+}));

@@ -15,7 +15,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../context/ThemeContext';
 import { useBackButton } from '../hooks/useBackButton';
@@ -52,7 +53,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const [openingCount, setOpeningCount] = useState(0);
   const [isMounted, setIsMounted] = useState(false);
   useBackButton(isOpen, onClose);
-  useModalRegistration(isOpen && isModal);
+  useModalRegistration(isOpen && isModal, onClose);
 
   if (isOpen !== wasOpen) {
     setWasOpen(isOpen);
@@ -105,7 +106,7 @@ function SheetPanel({
       sheetRef.current?.forceClose();
     }
     if (isModal) {
-      Keyboard.dismiss();
+      KeyboardController.dismiss();
     }
   }, [isOpen, isModal]);
 

@@ -3,6 +3,7 @@ import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { createStylesHook, useTheme } from '../context/ThemeContext';
 import type { SheetTextInputProps } from '../device/views';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../theme/layout';
 import { TEXT_VARIANTS } from '../theme/typography';
 import { AppText } from './AppText';
@@ -41,6 +42,7 @@ export function TextField({
   const isInSheet = useContext(SheetContext) !== null;
   const [isFocused, setIsFocused] = useState(false);
   const Input = isInSheet ? SheetTextInput : TextInput;
+  useAnnouncement(error);
 
   return (
     <View style={[styles.field, containerStyle]}>

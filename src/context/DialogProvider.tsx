@@ -4,7 +4,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import {
   DialogContext,
   type ConfirmationRequest,
@@ -36,7 +36,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
     ): Promise<boolean> {
       // A replaced dialog counts as cancelled; resolving an answered one has no effect.
       latestConfirmation?.resolve(false);
-      Keyboard.dismiss();
+      KeyboardController.dismiss();
       return new Promise(resolve => {
         latestConfirmation = { ...request, resolve };
         setConfirmation(latestConfirmation);

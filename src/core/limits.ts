@@ -9,6 +9,7 @@ export const MAX_TAG_NAME_LENGTH = 40;
 export const MAX_VERSIONS_PER_PROMPT = 200;
 export const TRASH_RETENTION_DAYS = 30;
 export const RECENT_PROMPT_COUNT = 10;
+export const MAX_SEARCH_LENGTH = 500;
 
 export const MAX_PRESET_NAME_LENGTH = 80;
 export const MAX_PRESET_TEXT_LENGTH = 2_000;

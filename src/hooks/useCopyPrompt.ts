@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { useFlushEditor } from '../context/EditorContext';
 import { useLibraryDatabase } from '../context/LibraryContext';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
@@ -11,6 +12,7 @@ import { recordPromptUse } from '../db/quickAccess';
 /** Returns a function that copies a prompt's body, records the use and confirms it. It never rejects. */
 export function useCopyPrompt(): (promptId: string) => Promise<void> {
   const db = useLibraryDatabase();
+  const flushEditor = useFlushEditor();
   const navigation = useNavigation();
   const { clipboard, haptics } = useServices();
   const { showToast, showError } = useToast();
@@ -18,6 +20,7 @@ export function useCopyPrompt(): (promptId: string) => Promise<void> {
   return useCallback(
     async promptId => {
       try {
+        await flushEditor();
         const prompt = await getPrompt(db, promptId);
         if (!prompt?.body) {
           throw new UserFacingError('This prompt has no text to copy.');
@@ -34,6 +37,6 @@ export function useCopyPrompt(): (promptId: string) => Promise<void> {
         showError(error);
       }
     },
-    [db, navigation, clipboard, haptics, showToast, showError],
+    [db, flushEditor, navigation, clipboard, haptics, showToast, showError],
   );
 }

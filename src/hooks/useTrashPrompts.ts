@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useDialogs } from '../context/DialogContext';
+import { useFlushEditor } from '../context/EditorContext';
 import { formatCount } from '../core/formatCount';
 import { TRASH_RETENTION_DAYS } from '../core/limits';
 import { trashPrompts } from '../db/trash';
@@ -14,6 +15,7 @@ export function useTrashPrompts(): (
   warning?: string,
 ) => Promise<boolean> {
   const { confirmDestructiveAction } = useDialogs();
+  const flushEditor = useFlushEditor();
   const runUndoableAction = useUndoableAction();
 
   return useCallback(
@@ -28,11 +30,15 @@ export function useTrashPrompts(): (
         isConfirmed &&
         runUndoableAction({
           name: 'delete',
-          perform: db => trashPrompts(db, promptIds),
+          async perform(db) {
+            // A later save of unsaved text would bring the prompt back.
+            await flushEditor();
+            return trashPrompts(db, promptIds);
+          },
           getMessage: count => `Moved ${formatCount(count, 'prompt')} to Trash`,
         })
       );
     },
-    [confirmDestructiveAction, runUndoableAction],
+    [confirmDestructiveAction, flushEditor, runUndoableAction],
   );
 }
