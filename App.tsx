@@ -9,18 +9,26 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { AppErrorBoundary } from './src/components/AppErrorBoundary';
+import { LibraryMaintenance } from './src/components/LibraryMaintenance';
 import { ModalBackground } from './src/components/ModalBackground';
+import { WidgetPublisher } from './src/components/WidgetPublisher';
 import { AccountProvider } from './src/context/AccountContext';
 import { DialogProvider } from './src/context/DialogProvider';
+import { EditorProvider } from './src/context/EditorContext';
 import { LibraryProvider } from './src/context/LibraryProvider';
 import { PreferencesProvider } from './src/context/PreferencesProvider';
 import { createQueryClient } from './src/context/queryClient';
 import { ServicesContext } from './src/context/ServicesContext';
+import { SyncProvider } from './src/context/SyncContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { ToastProvider } from './src/context/ToastProvider';
+import { UndoProvider } from './src/context/UndoContext';
 import type { DeviceServices } from './src/device/DeviceServices';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ThemedNavigationContainer } from './src/navigation/ThemedNavigationContainer';
+import { EditorHost } from './src/screens/editor/EditorHost';
+import { AutoBackup } from './src/screens/transfer/AutoBackup';
+import { ImportProvider } from './src/screens/transfer/ImportProvider';
 
 export function App({ services }: { services: DeviceServices }): ReactElement {
   const [queryClient] = useState(createQueryClient);
@@ -55,14 +63,26 @@ export function App({ services }: { services: DeviceServices }): ReactElement {
 function LibraryApp(): ReactElement {
   return (
     <AccountProvider>
-      <ThemedNavigationContainer>
-        {/* Sheets render here, so they reach only the providers above. */}
-        <PortalProvider>
-          <ModalBackground>
-            <RootNavigator />
-          </ModalBackground>
-        </PortalProvider>
-      </ThemedNavigationContainer>
+      <SyncProvider>
+        <UndoProvider>
+          <ThemedNavigationContainer>
+            <EditorProvider>
+              {/* Sheets render here, so they reach only the providers above. */}
+              <PortalProvider>
+                <ImportProvider>
+                  <ModalBackground>
+                    <RootNavigator />
+                  </ModalBackground>
+                </ImportProvider>
+                <EditorHost />
+              </PortalProvider>
+              <LibraryMaintenance />
+              <AutoBackup />
+              <WidgetPublisher />
+            </EditorProvider>
+          </ThemedNavigationContainer>
+        </UndoProvider>
+      </SyncProvider>
     </AccountProvider>
   );
 }

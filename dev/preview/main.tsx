@@ -24,6 +24,11 @@ const noticeTimer = setTimeout(
 navigator.locks.request('cuefolio-database', async () => {
   clearTimeout(noticeTimer);
   const services = createBrowserServices(DEV_ADDRESSES);
+  if (new URLSearchParams(location.search).has('sample')) {
+    const { loadSampleLibrary } = await import('../sampleLibrary');
+    await loadSampleLibrary(services);
+    history.replaceState(null, '', location.pathname);
+  }
   installFocusTrap();
   root.render(<App services={services} />);
   // The lock is held until this promise settles, which is when the tab closes.

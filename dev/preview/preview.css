@@ -54,3 +54,14 @@ textarea:focus {
   padding: 24px;
   text-align: center;
 }
+
+/* A closed drawer leaves the tab order once it has slid shut. */
+nav[aria-hidden='true'] {
+  visibility: hidden;
+  transition: visibility 0s 0.3s;
+}
+
+/* Multi-line inputs grow with their text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

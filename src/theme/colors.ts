@@ -8,6 +8,8 @@ const LIGHT_COLORS = {
   canvas: '#f9fafb',
   drawer: '#ededef',
   drawerSelection: '#e1e1e4',
+  /** Covers the list while the drawer is open. */
+  drawerOverlay: 'rgba(249, 250, 251, 0.6)',
   surface: '#ffffff',
   mutedSurface: '#f3f4f6',
   /** The active tab, and the open prompt's row beside the editor. */
@@ -34,6 +36,7 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   canvas: '#101010',
   drawer: '#070708',
   drawerSelection: '#2c2c2e',
+  drawerOverlay: 'rgba(24, 24, 26, 0.6)',
   surface: '#1f1f1f',
   mutedSurface: '#2c2c2e',
   activeSurface: '#262628',

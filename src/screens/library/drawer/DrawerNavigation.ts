@@ -1,0 +1,14 @@
+import { createRequiredContext } from '../../../context/createRequiredContext';
+import type { CategoryNode } from '../../../core/categoryTree';
+import type { LibraryScope } from '../../../core/libraryQuery';
+import type { Tag } from '../../../core/records';
+
+/** What a row asks of the drawer. Rows are recycled, so the drawer owns the sheets. */
+export interface DrawerNavigation {
+  openView(scope: LibraryScope, tagIds?: string[]): void;
+  showMoveSheet(category: CategoryNode): void;
+  showColorSheet(tag: Tag): void;
+}
+
+export const [DrawerNavigationContext, useDrawerNavigation] =
+  createRequiredContext<DrawerNavigation>('DrawerNavigationContext');

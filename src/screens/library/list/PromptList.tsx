@@ -1,0 +1,137 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { hashKey } from '@tanstack/react-query';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ErrorState } from '../../../components/ErrorState';
+import { SkeletonRows } from '../../../components/SkeletonRows';
+import { useActivePromptId } from '../../../context/EditorContext';
+import { useSettingValue } from '../../../context/PreferencesContext';
+import type { PromptListItem } from '../../../db/promptList';
+import { useCategoryTree } from '../../../hooks/useCategoryTree';
+import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import { SPACING } from '../../../theme/layout';
+import { useCurrentQuery, useCurrentScope } from '../libraryView';
+import { ListEmptyState } from './ListEmptyState';
+import { PromptRow } from './PromptRow';
+import { usePromptPages } from './usePromptPages';
+import { useRowActions, type RowActions } from './useRowActions';
+
+export function PromptList(): ReactElement {
+  const query = useCurrentQuery();
+  const actions = useRowActions(query);
+  const listRef = useRef<FlashListRef<PromptListItem>>(null);
+  const { data, error, refetch, fetchNextPage } = usePromptPages(query);
+  const prompts = useMemo(
+    () => data?.pages.flatMap(page => page.items),
+    [data],
+  );
+  const pageCount = data?.pages.length;
+  const queryHash = hashKey([query]);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [queryHash]);
+
+  const loadNextPage = useCallback(async () => {
+    // During a refetch, fetchNextPage only waits for it, so it takes a second call.
+    const result = await fetchNextPage({ cancelRefetch: false });
+    if (result.hasNextPage && result.data?.pages.length === pageCount) {
+      await fetchNextPage({ cancelRefetch: false });
+    }
+  }, [fetchNextPage, pageCount]);
+
+  if (error) {
+    return <ErrorState error={error} onRetry={refetch} />;
+  }
+  if (!prompts) {
+    return <SkeletonRows />;
+  }
+  if (prompts.length === 0) {
+    return <ListEmptyState />;
+  }
+  return (
+    <PromptRows
+      listRef={listRef}
+      prompts={prompts}
+      actions={actions}
+      onEndReached={loadNextPage}
+    />
+  );
+}
+
+interface PromptRowsProps {
+  listRef: Ref<FlashListRef<PromptListItem>>;
+  prompts: PromptListItem[];
+  actions: RowActions;
+  onEndReached(): void;
+}
+
+// Otherwise the list would follow an edited prompt to the top and lose the scroll position.
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+const PromptRows = memo(
+  ({
+    listRef,
+    prompts,
+    actions,
+    onEndReached,
+  }: PromptRowsProps): ReactElement => {
+    const { nodesById } = useCategoryTree();
+    const currentCategoryId = useCurrentScope().category?.id;
+    const isCompact = useSettingValue('density') === 'compact';
+    const activePromptId = useActivePromptId();
+    const openPromptId = useWindowLayout().hasEditorColumn
+      ? activePromptId
+      : null;
+    const now = useCurrentMinute();
+
+    const renderRow = useCallback(
+      ({ item: prompt }: { item: PromptListItem }) => (
+        <PromptRow
+          prompt={prompt}
+          categoryName={
+            prompt.categoryId && prompt.categoryId !== currentCategoryId
+              ? nodesById.get(prompt.categoryId)?.name
+              : undefined
+          }
+          isOpenInEditor={prompt.id === openPromptId}
+          isCompact={isCompact}
+          now={now}
+          actions={actions}
+        />
+      ),
+      [nodesById, currentCategoryId, openPromptId, isCompact, now, actions],
+    );
+
+    return (
+      <View role="list" aria-label="Prompts" style={styles.list}>
+        <FlashList
+          ref={listRef}
+          data={prompts}
+          keyExtractor={prompt => prompt.id}
+          renderItem={renderRow}
+          onEndReached={onEndReached}
+          onEndReachedThreshold={2}
+          maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingBottom: SPACING.xl },
+});

@@ -1,0 +1,133 @@
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Checkbox } from '../../../components/Checkbox';
+import { HighlightPressable } from '../../../components/HighlightPressable';
+import { IconButton } from '../../../components/IconButton';
+import { createStylesHook } from '../../../context/ThemeContext';
+import { getDisplayTitle } from '../../../core/promptSummary';
+import { SPACING } from '../../../theme/layout';
+import { useLibraryState } from '../libraryState';
+import {
+  describePrompt,
+  PromptSummary,
+  type PromptSummaryProps,
+} from './PromptSummary';
+import { SwipeActions } from './SwipeActions';
+import type { RowActions } from './useRowActions';
+
+interface PromptRowProps extends Omit<PromptSummaryProps, 'hasButtons'> {
+  isOpenInEditor: boolean;
+  actions: RowActions;
+}
+
+/** Compared by value, because each refetch builds new objects for unchanged prompts. */
+export const PromptRow = memo(
+  ({
+    isOpenInEditor,
+    actions,
+    ...summaryProps
+  }: PromptRowProps): ReactElement => {
+    const styles = useStyles();
+    const { prompt, isCompact } = summaryProps;
+    const isSelecting = useLibraryState(state => state.isSelecting);
+    const isSelected = useLibraryState(state =>
+      state.selectedIds.has(prompt.id),
+    );
+    const isTrashed = prompt.deletedAt !== null;
+
+    return (
+      <View role="listitem">
+        <SwipeActions
+          isEnabled={!isSelecting && !isTrashed}
+          isFavorite={prompt.isFavorite}
+          onFavorite={() =>
+            actions.setFavorite([prompt.id], !prompt.isFavorite)
+          }
+          onDelete={() => actions.trashPrompts([prompt.id])}
+        >
+          <HighlightPressable
+            role={isSelecting ? 'checkbox' : 'button'}
+            aria-label={getDisplayTitle(prompt.title)}
+            aria-checked={isSelecting ? isSelected : undefined}
+            accessibilityHint={describePrompt(prompt)}
+            onPress={() => actions.handlePress(prompt.id)}
+            onLongPress={() => actions.handleLongPress(prompt.id)}
+            delayLongPress={400}
+            style={[
+              styles.row,
+              isCompact && styles.compactRow,
+              isOpenInEditor && !isSelecting && styles.open,
+              isSelected && styles.selected,
+            ]}
+          >
+            {isSelecting && <Checkbox checked={isSelected} isRound />}
+            <PromptSummary {...summaryProps} hasButtons={!isSelecting} />
+          </HighlightPressable>
+          {/* Beside the row's button, not inside it: a screen reader cannot reach nested buttons. */}
+          {!isSelecting && (
+            <View style={[styles.buttons, isCompact && styles.compactButtons]}>
+              {isTrashed ? (
+                <>
+                  <IconButton
+                    label="Restore"
+                    icon="arrow-undo-outline"
+                    onPress={() => actions.restorePrompts([prompt.id])}
+                  />
+                  <IconButton
+                    label="Delete forever"
+                    icon="trash-outline"
+                    color="danger"
+                    onPress={() => actions.deleteForever([prompt.id])}
+                  />
+                </>
+              ) : (
+                <>
+                  <IconButton
+                    label="Favorite"
+                    isChecked={prompt.isFavorite}
+                    icon={prompt.isFavorite ? 'star' : 'star-outline'}
+                    color={prompt.isFavorite ? 'accent' : 'mutedText'}
+                    onPress={() => actions.toggleFavorite(prompt)}
+                  />
+                  <IconButton
+                    label="Copy"
+                    icon="copy-outline"
+                    onPress={() => actions.copyPrompt(prompt.id)}
+                  />
+                </>
+              )}
+            </View>
+          )}
+          <View style={styles.separator} />
+        </SwipeActions>
+      </View>
+    );
+  },
+  isEqual,
+);
+
+const ROW_INSET = 18;
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: ROW_INSET,
+    paddingVertical: SPACING.md,
+  },
+  compactRow: { paddingVertical: SPACING.sm },
+  open: { backgroundColor: colors.activeSurface },
+  selected: { backgroundColor: colors.selectedRow },
+  buttons: { position: 'absolute', top: 1, right: 6, flexDirection: 'row' },
+  compactButtons: { top: 7 },
+  separator: {
+    position: 'absolute',
+    left: ROW_INSET,
+    right: ROW_INSET,
+    bottom: 0,
+    height: 1,
+    backgroundColor: colors.skeleton,
+  },
+}));

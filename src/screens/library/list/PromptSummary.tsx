@@ -1,0 +1,159 @@
+// The text of a list row: title and marks, preview, then category, tags and time.
+import { millisecondsInDay } from 'date-fns/constants';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { TagBadge } from '../../../components/TagBadge';
+import { formatCount } from '../../../core/formatCount';
+import { formatDate, formatRelativeTime } from '../../../core/formatTime';
+import { TRASH_RETENTION_DAYS } from '../../../core/limits';
+import { getDisplayTitle } from '../../../core/promptSummary';
+import type { PromptListItem } from '../../../db/promptList';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/layout';
+import { MatchHighlights } from './MatchHighlights';
+
+export interface PromptSummaryProps {
+  prompt: PromptListItem;
+  /** Set where the view mixes several categories. */
+  categoryName?: string;
+  isCompact: boolean;
+  hasButtons: boolean;
+  now: number;
+}
+
+const MAX_VISIBLE_TAGS = 3;
+const MERGE_LABEL = 'Edited on two devices';
+
+/** What a screen reader says after the title. */
+export function describePrompt(prompt: PromptListItem): string {
+  return [
+    prompt.hasUnseenMerge && MERGE_LABEL,
+    prompt.isTemplate && 'Template',
+    prompt.aiImproved && 'AI Improved',
+    prompt.preview.text,
+    ...prompt.tags.map(tag => tag.name),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function describeDeletion(deletedAt: number, now: number): string {
+  const daysInTrash = Math.max(
+    0,
+    Math.floor((now - deletedAt) / millisecondsInDay),
+  );
+  return `Deleted ${formatDate(deletedAt, now)} · ${formatCount(TRASH_RETENTION_DAYS - daysInTrash, 'day')} left`;
+}
+
+export const PromptSummary = memo(
+  ({
+    prompt,
+    categoryName,
+    isCompact,
+    hasButtons,
+    now,
+  }: PromptSummaryProps): ReactElement => {
+    const buttonClearance = hasButtons && styles.buttonClearance;
+    return (
+      <View style={styles.summary}>
+        <View style={[styles.line, buttonClearance]}>
+          <AppText
+            variant="rowTitle"
+            numberOfLines={1}
+            style={styles.shrinkable}
+          >
+            <MatchHighlights
+              text={getDisplayTitle(prompt.title)}
+              highlights={prompt.titleHighlights}
+            />
+          </AppText>
+          {prompt.isTemplate && (
+            <AppText
+              role="img"
+              aria-label="Template"
+              variant="label"
+              color="mutedText"
+              style={styles.fixed}
+            >
+              {'{ }'}
+            </AppText>
+          )}
+          {prompt.aiImproved && (
+            <View role="img" aria-label="AI Improved">
+              <Icon name="sparkles-outline" size={15} color="mutedText" />
+            </View>
+          )}
+          {prompt.hasUnseenMerge && (
+            <View role="img" aria-label={MERGE_LABEL}>
+              <Icon name="git-merge-outline" size={16} color="accent" />
+            </View>
+          )}
+        </View>
+        <AppText
+          variant="secondary"
+          color="mutedText"
+          numberOfLines={1}
+          style={[styles.preview, isCompact && buttonClearance]}
+        >
+          {prompt.preview.text ? (
+            <MatchHighlights {...prompt.preview} />
+          ) : (
+            'No text'
+          )}
+        </AppText>
+        {prompt.deletedAt !== null && (
+          <AppText variant="caption" color="mutedText" style={styles.deletion}>
+            {describeDeletion(prompt.deletedAt, now)}
+          </AppText>
+        )}
+        {prompt.deletedAt === null && !isCompact && (
+          <View style={[styles.line, styles.details]}>
+            {categoryName !== undefined && (
+              <>
+                <Icon name="folder-outline" size={13} color="mutedText" />
+                <AppText
+                  variant="caption"
+                  color="mutedText"
+                  numberOfLines={1}
+                  style={styles.category}
+                >
+                  {categoryName}
+                </AppText>
+              </>
+            )}
+            {prompt.tags.slice(0, MAX_VISIBLE_TAGS).map((tag, index) => (
+              // Keyed by position, so that a recycled row reuses its badges.
+              <TagBadge key={index} tag={tag} />
+            ))}
+            {prompt.tags.length > MAX_VISIBLE_TAGS && (
+              <AppText variant="caption" color="mutedText" style={styles.fixed}>
+                +{prompt.tags.length - MAX_VISIBLE_TAGS}
+              </AppText>
+            )}
+            <AppText
+              variant="caption"
+              color="mutedText"
+              style={[styles.fixed, styles.time]}
+            >
+              {formatRelativeTime(prompt.updatedAt)}
+            </AppText>
+          </View>
+        )}
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  details: { minHeight: 22, gap: SPACING.xs, marginTop: SPACING.xs },
+  buttonClearance: { marginRight: 2 * MIN_TOUCH_SIZE - SPACING.md },
+  preview: { textAlign: 'left' },
+  deletion: { marginTop: SPACING.xs },
+  category: { flexShrink: 2, marginRight: SPACING.xs },
+  shrinkable: { flexShrink: 1 },
+  fixed: { flexShrink: 0 },
+  time: { marginLeft: 'auto', paddingLeft: SPACING.xs },
+});

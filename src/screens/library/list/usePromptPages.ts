@@ -1,0 +1,45 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useLibraryDatabase } from '../../../context/LibraryContext';
+import type { LibraryQuery } from '../../../core/libraryQuery';
+import type { ChangeTopic } from '../../../db/LibraryDatabase';
+import {
+  listPrompts,
+  type PageCursor,
+  type PromptPage,
+} from '../../../db/promptList';
+
+export const LIST_TOPICS: ChangeTopic[] = [
+  'prompts',
+  'categories',
+  'tags',
+  'versions',
+];
+
+// The first page only has to fill the screen; larger ones keep up with fast scrolling.
+const FIRST_PAGE_SIZE = 30;
+const LATER_PAGE_SIZE = 100;
+
+/** Pages are cached by query, so a slow earlier search can never replace a newer one. */
+export function usePromptPages(
+  query: LibraryQuery,
+): UseInfiniteQueryResult<InfiniteData<PromptPage>> {
+  const db = useLibraryDatabase();
+  return useInfiniteQuery({
+    queryKey: ['promptPages', query],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      listPrompts(db, query, {
+        cursor,
+        signal,
+        pageSize: cursor ? LATER_PAGE_SIZE : FIRST_PAGE_SIZE,
+      }),
+    initialPageParam: null as PageCursor | null,
+    getNextPageParam: page => page.nextCursor,
+    placeholderData: keepPreviousData,
+    meta: { topics: LIST_TOPICS },
+  });
+}

@@ -1,0 +1,74 @@
+import { useMemo } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { useOpenPrompt } from '../../../hooks/useOpenPrompt';
+import { useLibraryDatabase } from '../../../context/LibraryContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useToast } from '../../../context/ToastContext';
+import type { LibraryQuery } from '../../../core/libraryQuery';
+import { setPromptsFavorite } from '../../../db/bulkActions';
+import { listPromptIds, type PromptListItem } from '../../../db/promptList';
+import { useCopyPrompt } from '../../../hooks/useCopyPrompt';
+import { useLibraryStore } from '../libraryState';
+import { usePromptActions, type PromptActions } from '../usePromptActions';
+
+export interface RowActions extends PromptActions {
+  handlePress(promptId: string): void;
+  handleLongPress(promptId: string): void;
+  /** Shows no toast: the star itself is the feedback, and tapping it again is the undo. */
+  toggleFavorite(prompt: PromptListItem): void;
+  copyPrompt(promptId: string): void;
+}
+
+/** The returned object does not change with `query`, so memoized rows skip rendering. */
+export function useRowActions(query: LibraryQuery): RowActions {
+  const db = useLibraryDatabase();
+  const libraryStore = useLibraryStore();
+  const promptActions = usePromptActions();
+  const openPrompt = useOpenPrompt();
+  const copyPrompt = useCopyPrompt();
+  const { haptics } = useServices();
+  const { showError } = useToast();
+
+  async function selectRangeTo(promptId: string): Promise<void> {
+    const { anchorId, selectPrompts } = libraryStore.getState();
+    selectPrompts([promptId], promptId);
+    if (anchorId === null) {
+      return;
+    }
+    const promptIds = await listPromptIds(db, query);
+    const indexes = [promptIds.indexOf(anchorId), promptIds.indexOf(promptId)];
+    if (!indexes.includes(-1) && libraryStore.getState().isSelecting) {
+      selectPrompts(
+        promptIds.slice(Math.min(...indexes), Math.max(...indexes) + 1),
+        promptId,
+      );
+    }
+  }
+
+  const handlePress = useLatestCallback((promptId: string) => {
+    const { isSelecting, togglePrompt } = libraryStore.getState();
+    if (isSelecting) {
+      togglePrompt(promptId);
+    } else {
+      openPrompt(promptId);
+    }
+  });
+  const handleLongPress = useLatestCallback((promptId: string) => {
+    haptics.playFeedback('selection');
+    selectRangeTo(promptId).catch(showError);
+  });
+  const toggleFavorite = useLatestCallback((prompt: PromptListItem) => {
+    setPromptsFavorite(db, [prompt.id], !prompt.isFavorite).catch(showError);
+  });
+
+  return useMemo(
+    () => ({
+      ...promptActions,
+      handlePress,
+      handleLongPress,
+      toggleFavorite,
+      copyPrompt,
+    }),
+    [promptActions, handlePress, handleLongPress, toggleFavorite, copyPrompt],
+  );
+}
