@@ -7,12 +7,12 @@ const UNKNOWN_DATABASE_CODE = '3D000';
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 export function getDevDatabaseUrl(): string {
-  // pg falls back to USER, which can be unset.
-  const userName = process.env.PGUSER ?? userInfo().username;
-  return (
-    process.env.DATABASE_URL ||
-    `postgres://${encodeURIComponent(userName)}@127.0.0.1/cuefolio_dev`
+  const url = new URL(
+    process.env.DATABASE_URL || 'postgres://127.0.0.1/cuefolio_dev',
   );
+  // pg falls back to USER, which can be unset.
+  url.username ||= process.env.PGUSER ?? userInfo().username;
+  return url.href;
 }
 
 function replaceDatabaseName(databaseUrl: string, name: string): string {

@@ -30,8 +30,8 @@ function parseCommandLine(): { platform?: PhonePlatform; liveAi: boolean } {
 
 /** Resolves to null if PostgreSQL is unusable; the app then runs as it does offline. */
 async function prepareDatabase(): Promise<string | null> {
-  const databaseUrl = getDevDatabaseUrl();
   try {
+    const databaseUrl = getDevDatabaseUrl();
     await createDatabaseIfMissing(databaseUrl);
     return databaseUrl;
   } catch (error) {

@@ -11,7 +11,6 @@ async function main(): Promise<void> {
 }
 
 main().catch(error => {
-  // A refused connection to a host with several addresses has a code but no message.
-  console.error(`The server did not start. ${error.message || error.code}`);
+  console.error(`The server did not start. ${error.message}`);
   process.exitCode = 1;
 });

@@ -5,6 +5,7 @@ import { migrateDatabase } from './db/migrate';
 
 /** Shorter than the 30 seconds after which process managers commonly send SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 20_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 export interface StartOptions extends Omit<ServerOptions, 'database'> {
   databaseUrl: string;
@@ -20,6 +21,27 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+async function closeApp(app: FastifyInstance): Promise<void> {
+  const { server } = app;
+  // A keep-alive connection whose request finishes after close() would stay open.
+  const idleTimer = setInterval(
+    () => server.closeIdleConnections(),
+    IDLE_CHECK_INTERVAL_MS,
+  );
+  const deadlineTimer = setTimeout(
+    () => server.closeAllConnections(),
+    SHUTDOWN_TIMEOUT_MS,
+  );
+  await app.close();
+  clearInterval(idleTimer);
+  clearTimeout(deadlineTimer);
+}
+
+function throwSettingError(name: string, cause: NodeJS.ErrnoException): never {
+  // A refused connection to a host with several addresses has a code but no message.
+  throw new Error(`Check ${name}: ${cause.message || cause.code}`, { cause });
+}
+
 /** Migrates the database, then listens. */
 export async function startServer({
   databaseUrl,
@@ -32,20 +54,22 @@ export async function startServer({
   let app: FastifyInstance | undefined;
 
   async function stop(): Promise<void> {
-    const timer = setTimeout(
-      () => app?.server.closeAllConnections(),
-      SHUTDOWN_TIMEOUT_MS,
-    );
-    await app?.close();
-    clearTimeout(timer);
+    if (app) {
+      await closeApp(app);
+    }
     await database.close();
   }
 
   try {
-    await migrateDatabase(database.db);
+    await migrateDatabase(database.db).catch(error =>
+      throwSettingError('DATABASE_URL', error),
+    );
     app = await createServer({ ...options, database });
     configureApp?.(app);
-    return { url: await app.listen({ host, port }), stop };
+    const url = await app
+      .listen({ host, port })
+      .catch(error => throwSettingError('PORT', error));
+    return { url, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { randomUUID } from 'node:crypto';
 import { startAiStandIn } from '../../dev/ai/startAiStandIn';
 import { startIdentityStandIn } from '../../dev/identityStandIn';
 import { startMailboxStandIn } from '../../dev/mailboxStandIn';
@@ -55,4 +56,29 @@ export function expireRows(db, table, column = 'expires_at') {
 
 export function createBearerConfig(token) {
   return { headers: { Authorization: `Bearer ${token}` } };
+}
+
+export const IMPROVE_REQUEST = {
+  instruction: 'Improve the prompt.',
+  preset: '',
+  body: 'Write a poem.',
+};
+
+/** A valid body for POST /sync/push that stores `text` in a new preset. */
+export function createPresetPush(text) {
+  const payload = {
+    action: 'savePreset',
+    fields: { name: 'Preset', text },
+    base: null,
+  };
+  const item = {
+    id: randomUUID(),
+    table: 'presets',
+    recordId: randomUUID(),
+    op: 'upsert',
+    payload,
+    revision: 0,
+    updatedAt: Date.now(),
+  };
+  return { deviceId: 'device', stamp: null, items: [item] };
 }

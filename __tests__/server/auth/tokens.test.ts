@@ -5,6 +5,7 @@ import { dumpDatabase } from '../../support/serverDatabase';
 import {
   createBearerConfig,
   expireRows,
+  IMPROVE_REQUEST,
   startTestServer,
 } from '../../support/testServer';
 
@@ -40,7 +41,7 @@ async function requestInstallToken() {
 function postImprove(token) {
   return server.http.post(
     '/ai/improve',
-    { instruction: 'Improve.', preset: '', body: 'Write a poem.' },
+    IMPROVE_REQUEST,
     createBearerConfig(token),
   );
 }
