@@ -32,12 +32,14 @@ export interface RecordMetadata {
   bodyHash?: string;
   /** Versions: kept apart from `source`, which applies again when the mark moves on. */
   isMerge?: boolean;
+  /** Prompts: the device that last moved it to Trash. */
+  trashedBy?: string;
   /** Purged prompts: the fields to return to if a new version arrives. They hold no text. */
   purgedFields?: PromptFields;
   /** Presets: the preset whose conflict created this one. */
   originalId?: string;
-  /** Presets: hashes of the contents that were offered or deleted under this id. */
-  knownHashes?: string[];
+  /** Deleted presets: tells a stale copy of the deleted contents from an edit. */
+  deletedContentsHash?: string;
 }
 
 export interface StoredRecord<Table extends SyncTable = SyncTable> {

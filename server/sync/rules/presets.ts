@@ -6,25 +6,14 @@ import type { PresetFields } from '../../../src/core/sync/fields';
 import type { QueueItem } from '../../../src/core/sync/queueItems';
 import { computeSha256 } from '../../auth/secrets';
 import type { ItemOutcome } from '../SyncStore';
-import type { WorkingSet } from '../WorkingSet';
 import type { RuleContext } from './RuleContext';
 
 function toPromptText({ name, text }: PresetFields): PromptText {
   return { title: name, body: text };
 }
 
-/** Returns false if `fields` was already known under this id. */
-function addKnownContents(
-  records: WorkingSet,
-  presetId: string,
-  { name, text }: PresetFields,
-): boolean {
-  const hash = computeSha256(JSON.stringify([name, text]));
-  const hashes = records.find('presets', presetId)?.metadata.knownHashes ?? [];
-  records.write('presets', presetId, {
-    metadata: { knownHashes: union(hashes, [hash]) },
-  });
-  return !hashes.includes(hash);
+function computeContentsHash({ name, text }: PresetFields): string {
+  return computeSha256(JSON.stringify([name, text]));
 }
 
 /** A run of offline edits continues one copy. */
@@ -53,43 +42,46 @@ export function savePreset(
 ): ItemOutcome {
   const { records } = context;
   const { fields, base } = item.payload;
-  if (!records.find('presets', item.recordId)) {
+  const preset = records.find('presets', item.recordId);
+  if (!preset) {
     records.write('presets', item.recordId, { fields });
+    return null;
   }
-  if (base === null) {
-    // Every new install offers the starter presets, which must not return once edited or deleted.
-    const isNew = addKnownContents(records, item.recordId, fields);
-    return isNew ? saveConflictCopy(context, item) : null;
+  if (
+    isEqual(fields, base) ||
+    preset.metadata.deletedContentsHash === computeContentsHash(fields)
+  ) {
+    return null;
   }
-
-  const preset = records.findLive('presets', item.recordId);
-  const resolution =
-    preset &&
-    resolveSave({
+  if (preset.fields && base) {
+    const { text, isConflict } = resolveSave({
       stored: toPromptText(preset.fields),
       base: toPromptText(base),
       incoming: toPromptText(fields),
     });
-  if (!resolution || resolution.isConflict) {
-    return saveConflictCopy(context, item);
+    if (!isConflict) {
+      records.update('presets', preset.id, {
+        name: text.title,
+        text: text.body,
+      });
+      return null;
+    }
   }
-  const { title: name, body: text } = resolution.text;
-  records.update('presets', item.recordId, { name, text });
-  return null;
+  return saveConflictCopy(context, item);
 }
 
 export function deletePreset(
   { records }: RuleContext,
-  { recordId, payload }: QueueItem<'deletePreset'>,
+  { recordId, payload: { base } }: QueueItem<'deletePreset'>,
 ): ItemOutcome {
-  const preset = records.findLive('presets', recordId);
-  if (!preset) {
-    return null;
+  const preset = records.find('presets', recordId);
+  if (preset && !isEqual(preset.fields, base)) {
+    return preset.fields ? 'deletionRefused' : null;
   }
-  if (!isEqual(preset.fields, payload.base)) {
-    return 'deletionRefused';
-  }
-  addKnownContents(records, recordId, preset.fields);
-  records.delete('presets', recordId);
+  // A starter preset needs its tombstone even if it never reached the server: every install has it.
+  records.write('presets', recordId, {
+    fields: null,
+    metadata: { deletedContentsHash: computeContentsHash(base) },
+  });
   return null;
 }

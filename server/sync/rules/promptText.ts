@@ -23,8 +23,9 @@ function isInSenderTrash({ payload }: VersionItem): boolean {
 
 /** Creates the prompt, or brings back a purged one, with the item's version as its text. */
 function createPrompt(context: RuleContext, item: VersionItem): void {
-  const { records, now } = context;
+  const { records, now, deviceId } = context;
   const { recordId, payload } = item;
+  const isInTrash = isInSenderTrash(item);
   const fields: Omit<PromptFields, 'currentVersionId' | 'deletedAt'> =
     payload.action === 'offerPrompt'
       ? payload.prompt
@@ -45,9 +46,12 @@ function createPrompt(context: RuleContext, item: VersionItem): void {
       createdAt: clampTime(context, fields.createdAt),
       updatedAt: clampTime(context, fields.updatedAt),
       lastUsedAt: fields.lastUsedAt && clampTime(context, fields.lastUsedAt),
-      deletedAt: isInSenderTrash(item) ? now : null,
+      deletedAt: isInTrash ? now : null,
     },
-    metadata: { purgedFields: undefined },
+    metadata: {
+      purgedFields: undefined,
+      trashedBy: isInTrash ? deviceId : undefined,
+    },
   });
 }
 
@@ -185,7 +189,9 @@ export async function addVersion(
   pruneVersions(context, promptId);
   if (deletedAt !== null && !isInSenderTrash(item)) {
     records.update('prompts', promptId, { deletedAt: null });
-    return 'deletionUndone';
+    if (prompt.metadata.trashedBy !== context.deviceId) {
+      return 'deletionUndone';
+    }
   }
   return outcome;
 }

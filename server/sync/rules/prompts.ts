@@ -37,7 +37,7 @@ function holdsEveryVersion(
 }
 
 export function trashPrompt(
-  { records, now }: RuleContext,
+  { records, now, deviceId }: RuleContext,
   item: QueueItem<'trashPrompt'>,
 ): ItemOutcome {
   const prompt = records.findLive('prompts', item.recordId);
@@ -48,7 +48,10 @@ export function trashPrompt(
     return 'deletionRefused';
   }
   // The retention period starts at the server's time, so a wrong clock cannot shorten it.
-  records.update('prompts', prompt.id, { deletedAt: now });
+  records.write('prompts', prompt.id, {
+    fields: { ...prompt.fields, deletedAt: now },
+    metadata: { trashedBy: deviceId },
+  });
   return null;
 }
 

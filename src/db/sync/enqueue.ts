@@ -16,7 +16,6 @@ import {
   insertItems,
   selectCategoryItems,
   selectLinkItems,
-  selectPresetItems,
   selectPromptOffers,
   selectSaveItem,
   selectTagItems,
@@ -208,10 +207,14 @@ export function enqueuePresetSave(
   presetId: string,
   base: PresetFields | null,
 ): Promise<void> {
-  return insertItems(
-    tx,
-    selectPresetItems(matchIds('presets', [presetId]), base),
-  );
+  return insertItems(tx, {
+    action: 'savePreset',
+    payload: {
+      fields: buildJsonRow('presets', ['name', 'text']),
+      base: buildJsonValue(base),
+    },
+    ...selectRows('presets', [presetId]),
+  });
 }
 
 export function enqueuePresetDeletion(

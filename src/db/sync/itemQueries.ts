@@ -1,6 +1,5 @@
 // Builds queue items inside SQLite, so that queuing 50,000 prompts is one statement and loads no text.
 import { sql, type RawBuilder } from 'kysely';
-import type { PresetFields } from '../../core/sync/fields';
 import {
   ACTION_TARGETS,
   type ItemAction,
@@ -167,21 +166,6 @@ export function selectTagItems(
     recordId: sql`id`,
     payload: { fields: TAG_JSON },
     source: sql`FROM tags WHERE ${condition}`,
-  };
-}
-
-export function selectPresetItems(
-  condition: SqlFragment,
-  base: PresetFields | null,
-): ItemQuery {
-  return {
-    action: 'savePreset',
-    recordId: sql`id`,
-    payload: {
-      fields: buildJsonRow('presets', ['name', 'text']),
-      base: buildJsonValue(base),
-    },
-    source: sql`FROM presets WHERE ${condition}`,
   };
 }
 

@@ -1,11 +1,12 @@
 // First sign-in and recovery from a server restore both offer the whole library and pull from the start.
 import { sql } from 'kysely';
+import { STARTER_PRESETS } from '../../core/starterPresets';
 import type { WriteTransaction } from '../LibraryDatabase';
+import { enqueuePresetDeletion, enqueuePresetSave } from './enqueue';
 import {
   insertItems,
   selectCategoryItems,
   selectLinkItems,
-  selectPresetItems,
   selectPromptOffers,
   selectTagItems,
   selectVersionOffers,
@@ -15,15 +16,34 @@ import { clearSyncState, findSyncState, updateSyncState } from './syncState';
 const EVERY_ROW = sql`TRUE`;
 const INITIAL_POSITION = { appliedCursor: 0, stagedCursor: 0, stamp: null };
 
-function enqueueLibraryOffers(tx: WriteTransaction): Promise<void> {
+/** Every install begins with the starter presets, so their original contents serve as a base. */
+async function enqueuePresetOffers(tx: WriteTransaction): Promise<void> {
+  const presets = await tx.query
+    .selectFrom('presets')
+    .select('id')
+    .orderBy(sql`rowid`)
+    .execute();
+  const startersById = new Map(
+    STARTER_PRESETS.map(({ id, ...fields }) => [id, fields]),
+  );
+  for (const { id } of presets) {
+    await enqueuePresetSave(tx, id, startersById.get(id) ?? null);
+    startersById.delete(id);
+  }
+  for (const [id, deletedStarter] of startersById) {
+    await enqueuePresetDeletion(tx, id, deletedStarter);
+  }
+}
+
+async function enqueueLibraryOffers(tx: WriteTransaction): Promise<void> {
+  await enqueuePresetOffers(tx);
   // A parked version must reach the server through its own item, which can take its prompt out of Trash.
   const isNotParked = sql`promptVersions.id NOT IN (
     SELECT payload ->> 'versionId' AS versionId FROM syncParkedItems WHERE versionId IS NOT NULL)`;
-  return insertItems(
+  await insertItems(
     tx,
     selectCategoryItems(EVERY_ROW),
     selectTagItems('offerTag', EVERY_ROW),
-    selectPresetItems(EVERY_ROW, null),
     selectPromptOffers(EVERY_ROW),
     selectVersionOffers(isNotParked),
     selectLinkItems('offerLink', EVERY_ROW),
