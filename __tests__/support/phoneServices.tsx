@@ -1,0 +1,108 @@
+// DeviceServices for rendering the app in Jest: real SQLite, and the rest in memory.
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useImperativeHandle, useState } from 'react';
+import { Pressable, Text, View } from 'react-native';
+import { nodeCrypto, openNodeConnection } from '../../dev/nodeLibrary';
+import { VENDOR_KINDS } from '../../src/core/records';
+import type { DeviceServices } from '../../src/device/DeviceServices';
+import type { MenuProps, WebViewProps } from '../../src/device/views';
+import { createMemoryKeychain } from './memoryKeychain';
+
+function TestMenu({ label, items, children }: MenuProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <View>
+      <Pressable
+        role="button"
+        aria-label={label}
+        onPress={() => setIsOpen(true)}
+      >
+        {children}
+      </Pressable>
+      {isOpen &&
+        items.map(item => (
+          <Pressable
+            key={item.label}
+            role="menuitem"
+            disabled={item.isDisabled}
+            onPress={() => {
+              setIsOpen(false);
+              item.onSelect();
+            }}
+          >
+            <Text>{item.label}</Text>
+          </Pressable>
+        ))}
+    </View>
+  );
+}
+
+/** Loads no page; the browser tests cover the editor's page. */
+function TestWebView({ ref, label }: WebViewProps) {
+  useImperativeHandle(ref, () => ({ postMessage() {}, requestFocus() {} }), []);
+  return <View aria-label={label} />;
+}
+
+function createEventSource() {
+  const listeners = new Set();
+  return {
+    listeners,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+export function createTestPhone() {
+  const connection = openNodeConnection();
+  const linkEvents = createEventSource();
+  const backEvents = createEventSource();
+  const services: DeviceServices = {
+    // The device is offline, so it has no addresses.
+    config: {
+      backendUrl: '',
+      vendorUrls: Object.fromEntries(VENDOR_KINDS.map(kind => [kind, ''])),
+      signInMethods: ['apple', 'google', 'email'],
+    },
+    network: {
+      isOnline: () => false,
+      subscribe: createEventSource().subscribe,
+    },
+    openSqlConnection: async () => connection,
+    keychain: createMemoryKeychain(),
+    preferences: { getAllItems: async () => ({}), async setItem() {} },
+    clipboard: { setText: jest.fn(async () => {}) },
+    files: {
+      listFiles: async () => [],
+      async appendText() {},
+      async renameFile() {},
+      async deleteFile() {},
+    },
+    filePicker: { pickFile: jest.fn(async () => null) },
+    fileSharer: { shareFile: jest.fn(async () => {}) },
+    identity: { deviceId: 'test-phone', deviceName: 'Test phone' },
+    crypto: nodeCrypto,
+    haptics: { playFeedback() {} },
+    platformSignIn: { requestCredential: async () => null },
+    links: { getInitialUrl: async () => null, subscribe: linkEvents.subscribe },
+    backButton: { subscribe: backEvents.subscribe },
+    setNativeColorScheme() {},
+    widget: {
+      publishSnapshot: jest.fn(async () => {}),
+      takeCopyEvents: jest.fn(async () => []),
+    },
+    views: {
+      Menu: TestMenu,
+      WebView: TestWebView,
+      SheetTextInput: BottomSheetTextInput,
+    },
+  };
+
+  return {
+    services,
+    openLink: url => linkEvents.listeners.forEach(listener => listener(url)),
+    pressBackButton: () =>
+      [...backEvents.listeners].reverse().some(handler => handler()),
+  };
+}
