@@ -1,5 +1,5 @@
 // Presets have no History, so conflicting contents are kept as a second preset.
-import { isEqual, union } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import type { PromptText } from '../../../src/core/records';
 import { resolveSave } from '../../../src/core/saveRule';
 import type { PresetFields } from '../../../src/core/sync/fields';
