@@ -1,5 +1,7 @@
 // How search compares text: ignoring case and Latin accents, and otherwise literally.
+import { MAX_SEARCH_LENGTH } from './limits';
 import { normalizeText } from './normalizeText';
+import { UserFacingError } from './UserFacingError';
 
 const NON_ASCII_RUN_PATTERN = /[\u0080-\uffff]+/g;
 // A mark at the start of a run follows an ASCII character. Marks of other scripts stay: й is not и.
@@ -44,6 +46,11 @@ export function foldText(text: string): string {
 
 /** Returns the distinct folded terms, longest first. Quotes keep a phrase together. */
 export function parseSearchTerms(search: string): string[] {
+  if (search.length > MAX_SEARCH_LENGTH) {
+    throw new UserFacingError(
+      `A search can have at most ${MAX_SEARCH_LENGTH} characters.`,
+    );
+  }
   const terms = [...normalizeText(search).matchAll(TERM_PATTERN)]
     .map(([word, phrase]) => foldText(phrase ?? word))
     .filter(term => term !== '');

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { minBy, sortBy } from 'es-toolkit';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { MAX_TAG_NAME_LENGTH } from './limits';
 import { getNameError, getNameKey, normalizeName } from './normalizeText';
@@ -22,6 +22,16 @@ export function buildTag(name: string, color?: TagColor): Tag {
     name: normalizeName(name),
     color: color ?? TAG_COLORS[colorIndex] ?? TAG_COLORS[0],
   };
+}
+
+/** Returns the least used color, so that a library's first tags all differ. */
+export function pickTagColor(
+  existingTags: readonly Pick<Tag, 'color'>[],
+): TagColor {
+  return minBy(
+    TAG_COLORS,
+    color => existingTags.filter(tag => tag.color === color).length,
+  );
 }
 
 export function getTagNameError(name: string): string | null {

@@ -1,11 +1,17 @@
 import { sumBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import { getSubtreeIds } from '../core/categoryTree';
-import type { Collection, LibraryQuery } from '../core/libraryQuery';
+import type {
+  Collection,
+  LibraryQuery,
+  LibraryScope,
+} from '../core/libraryQuery';
 import { readCategoryTree } from './categories';
 import type { LibraryDatabase } from './LibraryDatabase';
-import { findMatchingRows } from './list/findMatchingRows';
+import { countMatchingRows } from './list/findMatchingRows';
 import { resolveListView } from './list/listView';
 import { buildQueryFilters } from './list/rowFilters';
+import { selectJsonValues } from './sqlHelpers';
 import { getTrashCutoff } from './trash';
 
 /** Only `collections.trash` counts prompts in Trash. Tags carry their counts in listTags. */
@@ -75,25 +81,10 @@ export async function getLibraryCounts(
   return { collections, categories, categoryLevels };
 }
 
-/** A search is counted in short steps, and stops between them once `signal` aborts. */
-export async function countPrompts(
+async function countScope(
   db: LibraryDatabase,
-  query: LibraryQuery,
-  signal?: AbortSignal,
+  scope: LibraryScope,
 ): Promise<number> {
-  const { combined: filter } = await buildQueryFilters(db.read, query);
-  if (filter) {
-    const rowIds = await findMatchingRows(db.read, {
-      view: await resolveListView(db, query),
-      filter,
-      after: null,
-      limit: Infinity,
-      signal,
-    });
-    return rowIds.length;
-  }
-
-  const { scope } = query;
   const counts = await getLibraryCounts(db);
   if (scope.type === 'collection') {
     return counts.collections[scope.collection];
@@ -102,4 +93,68 @@ export async function countPrompts(
     ? counts.categories
     : counts.categoryLevels;
   return categoryCounts[scope.categoryId] ?? 0;
+}
+
+/** Returns the tag's id if the query lists exactly that tag's prompts. */
+function findSoleTagId({
+  scope,
+  tagFilter,
+  search,
+}: LibraryQuery): string | undefined {
+  const isTagView =
+    scope.type === 'collection' &&
+    scope.collection === 'all' &&
+    search === '' &&
+    tagFilter.mode !== 'none' &&
+    tagFilter.tagIds.length === 1;
+  return isTagView ? tagFilter.tagIds[0] : undefined;
+}
+
+async function countTag(db: LibraryDatabase, tagId: string): Promise<number> {
+  const tag = await db.read
+    .selectFrom('tags')
+    .select('promptCount')
+    .where('id', '=', tagId)
+    .executeTakeFirst();
+  return tag?.promptCount ?? 0;
+}
+
+/**
+ * The drawer's views have maintained counts. Any other query is counted in short steps,
+ * and stops between them once `signal` aborts.
+ */
+export async function countPrompts(
+  db: LibraryDatabase,
+  query: LibraryQuery,
+  signal?: AbortSignal,
+): Promise<number> {
+  const tagId = findSoleTagId(query);
+  if (tagId !== undefined) {
+    return countTag(db, tagId);
+  }
+  const { combined: filter } = await buildQueryFilters(db.read, query);
+  if (!filter) {
+    return countScope(db, query.scope);
+  }
+  const view = await resolveListView(db, query);
+  return countMatchingRows(db.read, { view, filter, signal });
+}
+
+/** Returns how many of `promptIds` match `query`. The rest of a selection is out of view. */
+export async function countMatchingIds(
+  db: LibraryDatabase,
+  query: LibraryQuery,
+  promptIds: readonly string[],
+  signal?: AbortSignal,
+): Promise<number> {
+  const { combined } = await buildQueryFilters(db.read, query);
+  return countMatchingRows(db.read, {
+    view: await resolveListView(db, query),
+    filter: {
+      condition: combined?.condition ?? sql`TRUE`,
+      selectCandidates: async () =>
+        sql`SELECT rowId FROM prompts WHERE id IN ${selectJsonValues(promptIds)}`,
+    },
+    signal,
+  });
 }

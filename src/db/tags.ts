@@ -1,6 +1,11 @@
 import { throwIfInvalid } from '../core/normalizeText';
 import type { Tag, TagColor } from '../core/records';
-import { buildTag, getTagNameError, sortTags } from '../core/tags';
+import {
+  buildTag,
+  getTagNameError,
+  pickTagColor,
+  sortTags,
+} from '../core/tags';
 import { UserFacingError } from '../core/UserFacingError';
 import type { LibraryDatabase, WriteTransaction } from './LibraryDatabase';
 import { enqueueTagField } from './sync/enqueue';
@@ -113,7 +118,11 @@ export function createTag(
 ): Promise<Tag> {
   return db.write(['tags'], async tx => {
     throwIfInvalid(getTagNameError(name));
-    const tag = buildTag(name, color);
+    const existingTags = await tx.query
+      .selectFrom('tags')
+      .select('color')
+      .execute();
+    const tag = buildTag(name, color ?? pickTagColor(existingTags));
     await insertUniqueTag(tx, tag);
     return tag;
   });

@@ -3,8 +3,9 @@
 // another query never waits long for the connection.
 import { sql } from 'kysely';
 import type { LibraryKysely } from '../LibraryDatabase';
+import type { SqlBoolean } from '../schema';
 import { readValues } from '../sqlHelpers';
-import type { ListPosition, ListView } from './listView';
+import type { ListPosition, ListView, SqlFragment } from './listView';
 import type { RowFilter } from './rowFilters';
 
 export interface RowRequest {
@@ -42,10 +43,12 @@ async function scanWhileFrequent(
       Math.ceil(limit / hitRate),
       MAX_ROWS_PER_STATEMENT,
     );
-    const { rows } = await sql<ListPosition & { isMatch: number }>`
-      SELECT rowId, ${view.sortColumn} AS sortValue, iif(${filter.condition}, 1, 0) AS isMatch
-      FROM ${view.indexedTable} WHERE ${view.buildCondition(position)}
-      ${view.orderBy} LIMIT ${rowCount}`.execute(kysely);
+    // The subquery limits the rows first; SQLite would test every row that enters a sort.
+    const { rows } = await sql<ListPosition & { isMatch: SqlBoolean }>`
+      SELECT rowId, sortValue, ${filter.condition} AS isMatch FROM (
+        SELECT rowId, ${view.sortColumn} AS sortValue, foldedTitle FROM ${view.indexedTable}
+        WHERE ${view.buildCondition(position)} ${view.orderBy} LIMIT ${rowCount}
+      ) AS prompts`.execute(kysely);
     const matches = rows.filter(row => row.isMatch);
     rowIds.push(...matches.map(row => row.rowId));
     if (rowIds.length >= limit || rows.length < rowCount) {
@@ -57,20 +60,27 @@ async function scanWhileFrequent(
   return { rowIds, resumeAfter: position };
 }
 
-async function findAmongCandidates(
+async function readCandidateIds(
   kysely: LibraryKysely,
-  { view, filter, after, limit, signal }: FilteredRequest,
+  { view, filter, after, signal }: FilteredRequest,
+  orderBy: SqlFragment,
 ): Promise<number[]> {
   throwIfCanceled(signal);
   const candidates = await filter.selectCandidates();
   const source = candidates
     ? sql`prompts NOT INDEXED WHERE rowId IN (${candidates}) AND`
     : sql`${view.indexedTable} WHERE`;
-  const candidateIds = await readValues<number>(
+  return readValues<number>(
     kysely,
-    sql`SELECT rowId AS value FROM ${source} ${view.buildCondition(after)} ${view.orderBy}`,
+    sql`SELECT rowId AS value FROM ${source} ${view.buildCondition(after)} ${orderBy}`,
   );
+}
 
+async function confirmCandidates(
+  kysely: LibraryKysely,
+  { filter, limit, signal }: FilteredRequest,
+  candidateIds: readonly number[],
+): Promise<number[]> {
   const rowIds: number[] = [];
   for (
     let offset = 0;
@@ -89,6 +99,29 @@ async function findAmongCandidates(
     rowIds.push(...matches);
   }
   return rowIds;
+}
+
+async function findAmongCandidates(
+  kysely: LibraryKysely,
+  request: FilteredRequest,
+): Promise<number[]> {
+  const candidateIds = await readCandidateIds(
+    kysely,
+    request,
+    request.view.orderBy,
+  );
+  return confirmCandidates(kysely, request, candidateIds);
+}
+
+export async function countMatchingRows(
+  kysely: LibraryKysely,
+  options: Pick<FilteredRequest, 'view' | 'filter' | 'signal'>,
+): Promise<number> {
+  const request = { ...options, after: null, limit: Infinity };
+  const candidateIds = await readCandidateIds(kysely, request, sql``);
+  // Storage order reads each page of the file once.
+  candidateIds.sort((left, right) => left - right);
+  return (await confirmCandidates(kysely, request, candidateIds)).length;
 }
 
 export async function findMatchingRows(

@@ -46,11 +46,15 @@ type ItemRow = ListPosition &
     excerptJson: string | null;
   };
 
+const MAX_EXCERPT_TERMS = 8;
+
 /** Cuts the text around a match inside SQLite, so that long bodies never reach JavaScript. */
 function selectExcerpt(terms: readonly string[]): SqlFragment {
-  const positions = terms.map(
-    term => sql`nullif(instr(lower(coalesce(foldedBody, body)), ${term}), 0)`,
-  );
+  const positions = terms
+    .slice(0, MAX_EXCERPT_TERMS)
+    .map(
+      term => sql`nullif(instr(lower(coalesce(foldedBody, body)), ${term}), 0)`,
+    );
   // Folding can change the length, which shifts the match by up to `margin`.
   // OFFSET keeps SQLite from inlining the subquery and searching once per use of `position`.
   return sql`(

@@ -32,8 +32,15 @@ interface SearchTerm {
   tagIds: string[];
 }
 
+/** A few terms or tags narrow the candidates enough; each further one is another index read. */
+const MAX_CANDIDATE_SOURCES = 4;
+
+/** CASE always stops at the first failure, and does not nest, however many conditions there are. */
 function joinConditions(conditions: readonly SqlFragment[]): SqlFragment {
-  return sql`(${sql.join(conditions, sql` AND `)})`;
+  const branches = conditions.map(
+    condition => sql`WHEN NOT ${condition} THEN 0`,
+  );
+  return sql`CASE ${sql.join(branches, sql` `)} ELSE 1 END`;
 }
 
 function buildHasAnyTag(tagIds: readonly string[]): SqlFragment {
@@ -60,7 +67,10 @@ function buildTagFilter({ mode, tagIds }: TagFilter): RowFilter | null {
   return {
     condition: joinConditions(groups.map(buildHasAnyTag)),
     selectCandidates: async () =>
-      sql.join(groups.map(selectTaggedRows), sql` INTERSECT `),
+      sql.join(
+        groups.slice(0, MAX_CANDIDATE_SOURCES).map(selectTaggedRows),
+        sql` INTERSECT `,
+      ),
   };
 }
 
@@ -96,7 +106,8 @@ async function selectSearchCandidates(
 ): Promise<SqlFragment | null> {
   const selects: SqlFragment[] = [];
   const textOnlyQueries: string[] = [];
-  for (const { text, tagIds } of pickSelectiveTerms(terms)) {
+  const sourceTerms = pickSelectiveTerms(terms).slice(0, MAX_CANDIDATE_SOURCES);
+  for (const { text, tagIds } of sourceTerms) {
     const termQuery = await buildTermQuery(kysely, indexName, text);
     if (tagIds.length === 0) {
       textOnlyQueries.push(termQuery);
@@ -159,7 +170,7 @@ export async function buildQueryFilters(
       buildSearchFilter(
         'textIndex',
         promptTerms,
-        sql`(NOT ${isTitleMatch} AND ${isMatch})`,
+        joinConditions([sql`NOT ${isTitleMatch}`, isMatch]),
       ),
     ],
   };
