@@ -1,5 +1,6 @@
 // Import and restore. Each page commits by itself, and running a file again adds nothing twice,
 // so an interrupted run is finished by repeating it.
+import { asyncNoop } from 'es-toolkit';
 import type {
   ChangeTopic,
   LibraryDatabase,
@@ -43,23 +44,26 @@ async function writePages(
   { onProgress, signal }: TransferOptions,
 ): Promise<ImportResult> {
   const run = createImportRun();
-  for await (const { outline, errors, fraction, ...page } of pages) {
-    if (signal?.aborted) {
-      break;
+  try {
+    for await (const { outline, errors, fraction, ...page } of pages) {
+      if (signal?.aborted) {
+        break;
+      }
+      const prompts = page.prompts.map(prompt => ({
+        ...prompt,
+        id: prompt.id ?? db.crypto.createUuid(),
+        contentHash: computeContentHash(db.crypto, prompt),
+      }));
+      await db.write([], tx => writePage(tx, { prompts, outline }, run));
+      run.result.errors.push(...errors);
+      run.result.damagedEntryCount = outline.damagedEntryCount ?? 0;
+      await reportProgress(onProgress, fraction);
     }
-    const prompts = page.prompts.map(prompt => ({
-      ...prompt,
-      id: prompt.id ?? db.crypto.createUuid(),
-      contentHash: computeContentHash(db.crypto, prompt),
-    }));
-    await db.write(CHANGED_TOPICS, tx =>
-      writePage(tx, { prompts, outline }, run),
-    );
-    run.result.errors.push(...errors);
-    run.result.damagedEntryCount = outline.damagedEntryCount ?? 0;
-    await reportProgress(onProgress, fraction);
+    return run.result;
+  } finally {
+    // One notification for all pages: each would make every open screen query again.
+    await db.write(CHANGED_TOPICS, asyncNoop);
   }
-  return run.result;
 }
 
 /** Rejects with a UserFacingError, before it writes anything, if the file as a whole is unusable. */

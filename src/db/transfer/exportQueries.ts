@@ -1,5 +1,5 @@
 // Reads prompts in full, for exports and backups.
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Prompt, PromptVersion } from '../../core/records';
 import type { LibraryDatabase, LibraryKysely } from '../LibraryDatabase';
@@ -94,35 +94,39 @@ export async function readFullPrompts(
   return promptIds.flatMap(id => promptsById.get(id) ?? []);
 }
 
-export interface PromptSetSummary {
-  untrashedCount: number;
-  categoryIds: (string | null)[];
-  tagNames: string[];
-}
-
-export async function summarizePrompts(
+/** Whether `promptIds` holds every prompt outside Trash. */
+export async function coversWholeLibrary(
   db: LibraryDatabase,
   promptIds: readonly string[],
-): Promise<PromptSetSummary> {
+): Promise<boolean> {
+  const otherPrompt = await db.read
+    .selectFrom('prompts')
+    .select('id')
+    .where('deletedAt', 'is', null)
+    .where('id', 'not in', selectJsonValues(promptIds))
+    .limit(1)
+    .executeTakeFirst();
+  return otherPrompt === undefined;
+}
+
+export async function listUsedCategoriesAndTags(
+  db: LibraryDatabase,
+  promptIds: readonly string[],
+): Promise<{ categoryIds: Set<string | null>; tagNames: Set<string> }> {
   const prompts = db.read
     .selectFrom('prompts')
-    .where('prompts.id', 'in', selectJsonValues(promptIds));
-  const categories = await prompts
-    .select([
-      'categoryId',
-      sql<number>`sum(deletedAt IS NULL)`.as('untrashedCount'),
-    ])
-    .groupBy('categoryId')
-    .execute();
-  const tags = await prompts
-    .innerJoin('promptTags', 'promptRowId', 'prompts.rowId')
-    .innerJoin('tags', 'tags.id', 'tagId')
-    .select('name')
     .distinct()
-    .execute();
-  return {
-    untrashedCount: sumBy(categories, category => category.untrashedCount),
-    categoryIds: categories.map(category => category.categoryId),
-    tagNames: tags.map(tag => tag.name),
-  };
+    .where('prompts.id', 'in', selectJsonValues(promptIds));
+  const categoryIds = await readValues(
+    db.read,
+    prompts.select('categoryId as value'),
+  );
+  const tagNames = await readValues(
+    db.read,
+    prompts
+      .innerJoin('promptTags', 'promptRowId', 'prompts.rowId')
+      .innerJoin('tags', 'tags.id', 'tagId')
+      .select('name as value'),
+  );
+  return { categoryIds: new Set(categoryIds), tagNames: new Set(tagNames) };
 }

@@ -32,19 +32,19 @@ const SECTIONS = [
   {
     route: 'SyncSettings',
     label: 'Sync',
-    detail: 'Your account and other devices',
+    detail: 'Account and other devices',
     icon: 'sync-outline',
   },
   {
     route: 'BackupSettings',
     label: 'Backup',
-    detail: 'Automatic copies of your library',
+    detail: 'Schedule and restore',
     icon: 'archive-outline',
   },
   {
     route: 'DataSettings',
     label: 'Data',
-    detail: 'Import, export and confirmations',
+    detail: 'Import, export, confirmations',
     icon: 'swap-vertical-outline',
   },
 ] as const;

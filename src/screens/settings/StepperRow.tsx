@@ -114,7 +114,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  label: { flexGrow: 1 },
+  label: { flex: 1, minWidth: 96 },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -83,17 +83,28 @@ export function ImportProvider({ children }: PropsWithChildren): ReactElement {
     [filePicker, runJob, showError],
   );
 
+  const detailsAction = {
+    label: 'Details',
+    onPress: () => setIsSheetOpen(true),
+  };
   const announceOutcome = useEffectEvent(() => {
     if (state.status !== 'running' && !isSheetOpen) {
       showToast(
         state.status === 'failed'
           ? state.message
           : formatImportSummary(state.result),
-        { label: 'Details', onPress: () => setIsSheetOpen(true) },
+        detailsAction,
       );
     }
   });
   useEffect(() => announceOutcome(), [state.status]);
+
+  function closeSheet(): void {
+    setIsSheetOpen(false);
+    if (state.status === 'running') {
+      showToast('Still adding prompts', detailsAction);
+    }
+  }
 
   const controller = useMemo<ImportController>(
     () => ({
@@ -109,7 +120,7 @@ export function ImportProvider({ children }: PropsWithChildren): ReactElement {
       {job && (
         <ImportSheet
           isOpen={isSheetOpen}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={closeSheet}
           job={job}
           state={state}
           onChooseFile={() => startJob(job.kind)}

@@ -19,10 +19,15 @@ body { margin: 0; background: var(--canvas); color: var(--text); font: 16px/1.5 
 main { max-width: 720px; margin: 0 auto; padding: 32px 16px; overflow-wrap: anywhere; }
 h1 { margin: 0; font: 700 28px/1.3 Georgia, serif; }
 h2 { margin: 0; font-size: 18px; }
-p { margin: 4px 0 0; color: var(--muted); font-size: 14px; }
+p, ul { margin: 4px 0 0; color: var(--muted); font-size: 13px; }
+ul { display: flex; flex-wrap: wrap; column-gap: 16px; padding: 0; list-style: none; }
 article { margin-top: 16px; padding: 16px 20px; border: 1px solid var(--border); border-radius: 12px; background: var(--surface); }
 pre { margin: 12px 0 0; font: 14px/1.6 ui-monospace, monospace; white-space: pre-wrap; unicode-bidi: plaintext; }
 `;
+
+function formatListItem(text: string): string {
+  return `<li>${escape(text)}</li>`;
+}
 
 export const htmlWriter: FileWriter = {
   extension: 'html',
@@ -44,7 +49,7 @@ export const htmlWriter: FileWriter = {
   // HTML drops the first line end inside <pre>; supplying one preserves the body's own.
   formatPrompt: prompt => `<article>
 <h2 dir="auto">${escape(getDisplayTitle(prompt.title))}</h2>
-<p>${escape(describePrompt(prompt).join(' · '))}</p>
+<ul>${describePrompt(prompt).map(formatListItem).join('')}</ul>
 <pre>
 ${escape(prompt.body)}</pre>
 </article>`,

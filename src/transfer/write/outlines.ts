@@ -3,9 +3,11 @@ import { pick } from 'es-toolkit';
 import { getCategoryTree } from '../../db/categories';
 import type { LibraryDatabase } from '../../db/LibraryDatabase';
 import { listPresets } from '../../db/presets';
-import { getLibraryCounts } from '../../db/promptCounts';
 import { listTags } from '../../db/tags';
-import { summarizePrompts } from '../../db/transfer/exportQueries';
+import {
+  coversWholeLibrary,
+  listUsedCategoriesAndTags,
+} from '../../db/transfer/exportQueries';
 import type { LibraryOutline } from '../portableRecords';
 
 /** Everything, as a backup holds it. Categories are in display order, so parents come first. */
@@ -31,28 +33,24 @@ export async function readExportOutline(
   db: LibraryDatabase,
   promptIds: readonly string[],
 ): Promise<LibraryOutline> {
-  const [{ categories, tags }, summary, counts] = await Promise.all([
-    readLibraryOutline(db),
-    summarizePrompts(db, promptIds),
-    getLibraryCounts(db),
-  ]);
-  if (
-    summary.untrashedCount === counts.collections.all &&
-    summary.untrashedCount > 0
-  ) {
+  const { categories, tags } = await readLibraryOutline(db);
+  if (await coversWholeLibrary(db, promptIds)) {
     return { categories, tags, presets: [] };
   }
 
-  const usedCategoryIds = new Set(summary.categoryIds);
+  const { categoryIds, tagNames } = await listUsedCategoriesAndTags(
+    db,
+    promptIds,
+  );
+  // In reverse, children precede their parents, so one pass adds every ancestor.
   for (const { id, parentId } of [...categories].reverse()) {
-    if (usedCategoryIds.has(id)) {
-      usedCategoryIds.add(parentId);
+    if (categoryIds.has(id)) {
+      categoryIds.add(parentId);
     }
   }
-  const usedTagNames = new Set(summary.tagNames);
   return {
-    categories: categories.filter(({ id }) => usedCategoryIds.has(id)),
-    tags: tags.filter(({ name }) => usedTagNames.has(name)),
+    categories: categories.filter(({ id }) => categoryIds.has(id)),
+    tags: tags.filter(({ name }) => tagNames.has(name)),
     presets: [],
   };
 }
