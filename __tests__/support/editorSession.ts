@@ -12,7 +12,7 @@ export function flushPromises() {
   return jest.advanceTimersByTimeAsync(0);
 }
 
-async function startSession(db, storedItems) {
+async function startSession(db, storedItems, duringLaunch) {
   const preferences = await loadPreferenceStore({
     getAllItems: async () => storedItems,
     setItem: async (key, value) => {
@@ -22,7 +22,7 @@ async function startSession(db, storedItems) {
   const onConflict = jest.fn();
   const session = new EditorSession({ db, preferences, onConflict });
   const unsubscribe = session.subscribeToChanges();
-  await session.restoreTabs();
+  await Promise.all([session.restoreTabs(), duringLaunch?.(session)]);
 
   return {
     db,
@@ -68,10 +68,10 @@ async function startSession(db, storedItems) {
       sql.raw(`PRAGMA query_only = ${!isWritable}`).execute(db.read),
 
     /** Abandons this session without a final save, and starts another on the same storage. */
-    killAndRelaunch() {
+    killAndRelaunch(duringNextLaunch) {
       unsubscribe();
       jest.clearAllTimers();
-      return startSession(db, storedItems);
+      return startSession(db, storedItems, duringNextLaunch);
     },
   };
 }

@@ -58,24 +58,23 @@ export class DocumentReplicator {
 
     const isNewToPage = !this.pageTexts.has(promptId);
     const pageText = this.pageTexts.get(promptId) ?? { body, sequence: 0 };
+    const snapshot = this.snapshots.get(promptId) ?? { body };
     this.pageTexts.set(promptId, pageText);
+    this.snapshots.set(promptId, snapshot);
     this.sentDocument = { promptId, body, isReadOnly };
     this.postMessage({
       type: 'showDocument',
       document: {
         ...this.sentDocument,
         sequence: pageText.sequence,
-        snapshot: isNewToPage ? this.snapshots.get(promptId) : undefined,
+        snapshot: isNewToPage ? snapshot : undefined,
       },
     });
   }
 
   private releaseClosedDocuments(): void {
     const { documents } = this.session.store.getState();
-    for (const promptId of new Set([
-      ...this.pageTexts.keys(),
-      ...this.snapshots.keys(),
-    ])) {
+    for (const promptId of this.snapshots.keys()) {
       if (!documents.has(promptId)) {
         this.pageTexts.delete(promptId);
         this.snapshots.delete(promptId);

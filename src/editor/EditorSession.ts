@@ -69,8 +69,8 @@ export class EditorSession {
   /** Reopens the tabs of the last run, and saves the text that it left unsaved. */
   async restoreTabs(): Promise<void> {
     const { db, store, preferences } = this;
+    const tabs = preferences.getValue(TABS_PREFERENCE);
     await this.runExclusively(async () => {
-      const tabs = preferences.getValue(TABS_PREFERENCE);
       const draftIds = await restoreDocuments(db, store, tabs);
       draftIds.forEach(promptId => this.autoSaver.recordEdit(promptId));
     });

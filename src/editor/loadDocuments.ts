@@ -27,17 +27,22 @@ export async function restoreDocuments(
 ): Promise<string[]> {
   const prompts = await getPrompts(db, tabs.promptIds);
   const drafts = await listDrafts(db);
+  // The user may have created a prompt during these reads.
+  const current = store.getState();
   const documents = new Map(
     [
       ...prompts
         .filter(prompt => prompt.deletedAt === null)
         .map(createStoredDocument),
       ...drafts,
+      ...current.documents.values(),
     ].map(document => [document.promptId, document]),
   );
   store.setState({
     documents,
-    tabs: reconcileTabs(tabs, [...documents.keys()]),
+    tabs: reconcileTabs(current.tabs.recentIds.reduceRight(activateTab, tabs), [
+      ...documents.keys(),
+    ]),
   });
   return drafts.map(draft => draft.promptId);
 }

@@ -30,7 +30,8 @@ export interface TextChange {
 export interface ViewSnapshot {
   /** The text that `stateJson` refers to. */
   body: string;
-  stateJson: string;
+  /** Absent until the page has reported one. */
+  stateJson?: string;
 }
 
 export interface PageDocument {

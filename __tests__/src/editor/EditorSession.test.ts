@@ -70,6 +70,15 @@ describe('tabs', () => {
     });
   });
 
+  test('a prompt created while they are being restored stays active', async () => {
+    const storedId = await editor.openStoredPrompt('a');
+    let newId;
+    editor = await editor.killAndRelaunch(session => {
+      newId = session.createPrompt({});
+    });
+    expect(editor.getTabs().recentIds).toEqual([newId, storedId]);
+  });
+
   test('past the limit, the least recently used one closes', async () => {
     const [first, second, ...others] = await createPrompts(MAX_OPEN_TABS + 1);
     await openPrompts([first, second, first, ...others]);

@@ -11,7 +11,6 @@ import type { PageDocument, PageStatus, TextChange } from '../messages';
 import { postToApp } from './appChannel';
 import {
   createEditorState,
-  restoreEditorState,
   serializeEditorState,
   setReadOnly,
 } from './editorState';
@@ -33,9 +32,8 @@ function createOpenDocument({
   body,
   snapshot,
 }: PageDocument): OpenDocument {
-  const initialState = snapshot
-    ? restoreEditorState(snapshot)
-    : createEditorState(body);
+  const initialState = createEditorState(snapshot ?? { body });
+  // Whatever changed after the snapshot becomes one undo step.
   const { state } = initialState.update(replaceBody(initialState, body));
   const scrollPosition = EditorView.scrollIntoView(state.selection.main.head, {
     y: 'center',
@@ -57,7 +55,9 @@ export class DocumentView {
     this.view = new EditorView({
       parent,
       // Read-only until there is a prompt to receive the edits.
-      state: createEditorState('').update({ effects: setReadOnly(true) }).state,
+      state: createEditorState({ body: '' }).update({
+        effects: setReadOnly(true),
+      }).state,
       dispatchTransactions: transactions =>
         this.applyTransactions(transactions),
     });
@@ -89,6 +89,11 @@ export class DocumentView {
     }
     this.documents.set(document.promptId, document);
     this.activeDocument = document;
+    if (!this.view.hasFocus) {
+      // When a native field takes the focus, the content remains the page's active element.
+      // CodeMirror would then adopt the browser's selection, which a new state resets to 0.
+      this.view.contentDOM.blur();
+    }
     this.view.setState(document.state);
     this.view.dispatch({
       effects: [document.scrollPosition, setSearchQuery.of(query)],

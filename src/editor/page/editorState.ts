@@ -88,21 +88,22 @@ const extensions: Extension = [
   ]),
 ];
 
-export function createEditorState(body: string): EditorState {
-  return EditorState.create({ doc: body, extensions });
+export function createEditorState({
+  body: doc,
+  stateJson,
+}: ViewSnapshot): EditorState {
+  return stateJson === undefined
+    ? EditorState.create({ doc, extensions })
+    : EditorState.fromJSON(
+        { ...JSON.parse(stateJson), doc },
+        { extensions },
+        SERIALIZED_FIELDS,
+      );
 }
 
 /** Omits the text, which the app already has. */
 export function serializeEditorState(state: EditorState): string {
   return JSON.stringify({ ...state.toJSON(SERIALIZED_FIELDS), doc: undefined });
-}
-
-export function restoreEditorState(snapshot: ViewSnapshot): EditorState {
-  return EditorState.fromJSON(
-    { ...JSON.parse(snapshot.stateJson), doc: snapshot.body },
-    { extensions },
-    SERIALIZED_FIELDS,
-  );
 }
 
 export function setReadOnly(isReadOnly: boolean): StateEffect<unknown> {

@@ -102,9 +102,14 @@ body,
   color: var(--accent);
 }
 
+/* Three layers of the tint set a match apart from a variable. */
 .search-match {
-  background: var(--accentTint);
-  box-shadow: 0 0 0 1px var(--accent);
+  --tintLayer: linear-gradient(var(--accentTint), var(--accentTint));
+  background: var(--tintLayer), var(--tintLayer), var(--accentTint);
+}
+.search-match span {
+  background: none;
+  color: var(--text);
 }
 .search-match-current,
 .search-match-current span {
