@@ -24,6 +24,7 @@ import { ThemeProvider } from './src/context/ThemeContext';
 import { ToastProvider } from './src/context/ToastProvider';
 import { UndoProvider } from './src/context/UndoContext';
 import type { DeviceServices } from './src/device/DeviceServices';
+import { DeepLinkHandler } from './src/navigation/DeepLinkHandler';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ThemedNavigationContainer } from './src/navigation/ThemedNavigationContainer';
 import { EditorHost } from './src/screens/editor/EditorHost';
@@ -75,6 +76,7 @@ function LibraryApp(): ReactElement {
                   </ModalBackground>
                 </ImportProvider>
                 <EditorHost />
+                <DeepLinkHandler />
               </PortalProvider>
               <LibraryMaintenance />
               <AutoBackup />

@@ -1,5 +1,12 @@
 import type { DeviceServices } from '../../src/device/DeviceServices';
 
+/** On Android, React Navigation pops the screen when no handler consumes the press. */
+function pressVisibleBackButton(): void {
+  [...document.querySelectorAll<HTMLElement>('[aria-label="Back"]')]
+    .find(button => !button.closest('[aria-hidden="true"]'))
+    ?.click();
+}
+
 /** Escape acts as Android's back button. */
 export function createEscapeKeyBackButton(): DeviceServices['backButton'] {
   let handlersNewestFirst: (() => boolean)[] = [];
@@ -8,8 +15,11 @@ export function createEscapeKeyBackButton(): DeviceServices['backButton'] {
   window.addEventListener(
     'keydown',
     event => {
-      if (event.key === 'Escape') {
-        handlersNewestFirst.some(handler => handler());
+      if (
+        event.key === 'Escape' &&
+        !handlersNewestFirst.some(handler => handler())
+      ) {
+        pressVisibleBackButton();
       }
     },
     { capture: true },

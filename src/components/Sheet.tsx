@@ -36,6 +36,8 @@ interface SheetProps extends SheetVisibilityProps {
   height?: 'medium' | 'tall' | number;
   /** A non-modal sheet has no backdrop, so the screen behind it stays usable. */
   isModal?: boolean;
+  /** The sheet spans from here to the right edge, instead of being centered. */
+  leftOffset?: number;
   /**
    * Mounted anew on each opening, in a portal at the app's root. Keep a text input's state inside
    * these children: state above the portal reaches the input a render late and moves its caret.
@@ -86,6 +88,7 @@ function SheetPanel({
   onClose,
   height = 'medium',
   isModal = true,
+  leftOffset,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
@@ -131,9 +134,11 @@ function SheetPanel({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        style={{
-          marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2),
-        }}
+        style={
+          leftOffset === undefined
+            ? { marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }
+            : { marginLeft: leftOffset }
+        }
       >
         <SheetContext value={{ onClose, isModal }}>
           <View

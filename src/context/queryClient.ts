@@ -1,4 +1,4 @@
-import { QueryClient, type QueryFilters } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import type { ChangeTopic } from '../db/LibraryDatabase';
 
 declare module '@tanstack/react-query' {
@@ -23,16 +23,27 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+async function refetchAfterWrite(
+  queryClient: QueryClient,
+  query: Query,
+): Promise<void> {
+  const filters = { predicate: (other: Query) => other === query };
+  // A running fetch may predate the write. Cancelling it would let a stream of writes starve
+  // the screen, so this call waits for it and the next one reads again.
+  if (query.state.fetchStatus === 'fetching') {
+    await queryClient.invalidateQueries(filters, { cancelRefetch: false });
+  }
+  await queryClient.invalidateQueries(filters, { cancelRefetch: false });
+}
+
 /** Refetches the queries whose `meta.topics` include one of `changedTopics`. */
-export async function refetchLibraryQueries(
+export function refetchLibraryQueries(
   queryClient: QueryClient,
   changedTopics: readonly ChangeTopic[],
-): Promise<void> {
-  const filters: QueryFilters = {
-    predicate: query =>
-      query.meta?.topics.some(topic => changedTopics.includes(topic)) ?? false,
-  };
-  // Invalidation alone would keep the result of a first fetch that began before the write.
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+): void {
+  for (const query of queryClient.getQueryCache().getAll()) {
+    if (query.meta?.topics.some(topic => changedTopics.includes(topic))) {
+      refetchAfterWrite(queryClient, query);
+    }
+  }
 }

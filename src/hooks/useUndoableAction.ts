@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useLibraryDatabase } from '../context/LibraryContext';
 import { useToast } from '../context/ToastContext';
 import { useUndoStack, type UndoEntry } from '../context/UndoContext';
+import { UserFacingError } from '../core/UserFacingError';
 import type { LibraryDatabase } from '../db/LibraryDatabase';
 import type { UndoableResult } from '../db/undo';
 
@@ -31,7 +32,12 @@ export function useUndo(): (entry: UndoEntry) => Promise<void> {
         await entry.undo();
         showToast(`Undid ${entry.name}`);
       } catch (error) {
-        undoStack.setState(({ entries }) => ({ entries: [...entries, entry] }));
+        // A refusal is final; any other failure can be retried.
+        if (!(error instanceof UserFacingError)) {
+          undoStack.setState(({ entries }) => ({
+            entries: [...entries, entry],
+          }));
+        }
         showError(error);
       }
     },

@@ -10,7 +10,7 @@ import { SkeletonRows } from '../../components/SkeletonRows';
 import { TextField } from '../../components/TextField';
 import { formatNumber } from '../../core/formatCount';
 import type { Tag } from '../../core/records';
-import { buildTag, getTagNameError } from '../../core/tags';
+import { buildTag, getTagNameError, pickTagColor } from '../../core/tags';
 import type { TagChanges } from '../../db/promptTags';
 import { useTags } from '../../hooks/useTags';
 import { SPACING } from '../../theme/layout';
@@ -52,11 +52,13 @@ function TagPicker({
   const storedIds = new Set(storedTags?.map(tag => tag.id));
   const hasTypedName = typedName.trim() !== '';
   const nameError = hasTypedName ? getTagNameError(typedName) : null;
-  const typedTags = hasTypedName && !nameError ? [buildTag(typedName)] : [];
-  const newTags = uniqBy(
-    [...edits.map(edit => edit.tag), ...typedTags],
-    tag => tag.id,
-  ).filter(tag => !storedIds.has(tag.id));
+  const editedTags = edits.map(edit => edit.tag);
+  const nextColor = pickTagColor([...(storedTags ?? []), ...editedTags]);
+  const typedTags =
+    hasTypedName && !nameError ? [buildTag(typedName, nextColor)] : [];
+  const newTags = uniqBy([...editedTags, ...typedTags], tag => tag.id).filter(
+    tag => !storedIds.has(tag.id),
+  );
 
   function getInitialState(tag: Tag): CheckedState {
     const count = coverage?.[tag.id] ?? 0;

@@ -1,6 +1,6 @@
 import type { LibraryQuery } from '../../../core/libraryQuery';
 import type { LibraryDatabase } from '../../../db/LibraryDatabase';
-import { listPromptIds } from '../../../db/promptList';
+import { countMatchingIds } from '../../../db/promptCounts';
 
 /** Counts the selected prompts that do not match `query`. */
 export async function countOutOfView(
@@ -9,9 +9,8 @@ export async function countOutOfView(
   selectedIds: ReadonlySet<string>,
   signal?: AbortSignal,
 ): Promise<number> {
-  const matchingIds = await listPromptIds(db, query, signal);
+  const promptIds = [...selectedIds];
   return (
-    selectedIds.size -
-    matchingIds.filter(promptId => selectedIds.has(promptId)).length
+    promptIds.length - (await countMatchingIds(db, query, promptIds, signal))
   );
 }
