@@ -44,17 +44,19 @@ const STATUSES_BY_ERROR_CODE: Partial<Record<ImproveErrorCode, number>> = {
   refused: 422,
   busy: 429,
   dailyLimit: 429,
+  // The client has left. A status below 500 keeps this out of the error log.
+  cancelled: 499,
   builtinUnavailable: 503,
   timeout: 504,
 };
 
-function createHttpError(upstreamCode: ImproveErrorCode): HttpError {
-  const { code, message } = new ImproveError(
-    OPERATOR_ERROR_CODES.includes(upstreamCode)
-      ? 'builtinUnavailable'
-      : upstreamCode,
-  );
-  return new HttpError(STATUSES_BY_ERROR_CODE[code] ?? 502, code, message);
+/** The error handler logs the code of `cause`, which the client does not receive. */
+function createHttpError(cause: ImproveError): HttpError {
+  const { code, message } = OPERATOR_ERROR_CODES.includes(cause.code)
+    ? new ImproveError('builtinUnavailable')
+    : cause;
+  const status = STATUSES_BY_ERROR_CODE[code] ?? 502;
+  return new HttpError(status, code, message, { cause });
 }
 
 function createDisconnectSignal(reply: FastifyReply): AbortSignal {
@@ -95,6 +97,7 @@ async function sendEventStream(
     if (!hasStarted || !(error instanceof HttpError)) {
       throw error;
     }
+    reply.log.warn({ err: error.cause }, 'stream failed');
     writeEvent({ code: error.code });
   } finally {
     stream.end();
@@ -120,13 +123,11 @@ export function registerAiRoutes(
     await consumeQuota(db, quotas, client);
     return model.provider
       .improve({ ...input, signal, onTextDelta })
-      .catch(async ({ code }: ImproveError) => {
-        const level = OPERATOR_ERROR_CODES.includes(code) ? 'error' : 'info';
-        request.log[level]({ code }, 'model request failed');
-        if (REFUNDED_ERROR_CODES.includes(code)) {
+      .catch(async (error: ImproveError) => {
+        if (REFUNDED_ERROR_CODES.includes(error.code)) {
           await refundQuota(db, client);
         }
-        throw createHttpError(code);
+        throw createHttpError(error);
       });
   }
 

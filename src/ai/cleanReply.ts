@@ -15,7 +15,7 @@ const CLOSING_REMARK_PATTERN =
 
 const TAG_WRAPPER_PATTERN =
   /^<((?:(?:improved|revised|edited)[-_])?(?:draft|prompt)[-\d]*)>([\s\S]*)<\/\1>$/i;
-const FENCE_WRAPPER_PATTERN = /^(`{3,}|~{3,})([^\n`]*)\n([\s\S]*?)\n?\1$/;
+const FENCE_WRAPPER_PATTERN = /^(`{3,9}|~{3,9})([^\n`]*)\n([\s\S]*?)\n?\1$/;
 const PROSE_LANGUAGE_PATTERN = /^(?:markdown|md|text|txt|plaintext|prompt)$/i;
 const DELIMITER_PAIRS = [
   ['---\n', '\n---'],

@@ -17,7 +17,7 @@ import {
 import { normalizeText } from '../core/normalizeText';
 import type { ProviderKind } from '../core/records';
 import { findVariableNames } from '../core/template';
-import type { DeviceServices } from '../device/DeviceServices';
+import type { DeviceServices, NetworkMonitor } from '../device/DeviceServices';
 import type { PreferenceStore } from '../device/preferenceStore';
 import { getModelPreference } from './providerConfig';
 import { readProviderKey } from './providerKeys';
@@ -103,6 +103,7 @@ async function resolveProvider(
 
 async function requestSuggestion(
   provider: ImproveProvider,
+  network: NetworkMonitor,
   options: ImproveOptions,
 ): Promise<string> {
   const { body, originalBody = body, presetText, instruction } = options;
@@ -121,7 +122,11 @@ async function requestSuggestion(
       },
     })
     .catch((error: ImproveError) => {
-      throw new ImproveError(error.code, cleanPartialReply(body, receivedText));
+      const isOffline = error.code === 'unreachable' && !network.isOnline();
+      throw new ImproveError(
+        isOffline ? 'offline' : error.code,
+        cleanPartialReply(body, receivedText),
+      );
     });
 
   const suggestion = cleanReply(body, reply);
@@ -152,7 +157,7 @@ export function createImproveService(
       if (!preferences.getValue(CONSENT_PREFERENCE).includes(recipient.id)) {
         throw new ImproveError('consentRequired');
       }
-      const text = await requestSuggestion(provider, options);
+      const text = await requestSuggestion(provider, services.network, options);
       return { text, providerKind, model, isUnchanged: text === body };
     },
   };

@@ -204,6 +204,14 @@ test('the chosen model is requested', async () => {
   expect(await getOutcome(improvePrompt())).toBe('unknownModel');
 });
 
+test('a request that fails as the device goes offline needs internet', async () => {
+  transport.mockImplementation(async () => {
+    services.network.isOnline = () => false;
+    throw new Error('Network Error');
+  });
+  await expect(improvePrompt()).rejects.toThrow('Needs internet');
+});
+
 test('an expired install token is renewed without an error', async () => {
   await improvePrompt({ providerKind: 'builtin' });
   await expireRows(server.db, 'installs');

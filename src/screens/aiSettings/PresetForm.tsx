@@ -19,6 +19,7 @@ import {
   updatePreset,
 } from '../../db/presets';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useUndoableAction } from '../../hooks/useUndoableAction';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 interface PresetFormProps {
@@ -32,7 +33,8 @@ export function PresetForm({
   onDuplicated,
 }: PresetFormProps): ReactElement {
   const db = useLibraryDatabase();
-  const { showToast, showError } = useToast();
+  const { showToast } = useToast();
+  const performUndoableAction = useUndoableAction();
   const { confirmDestructiveAction } = useDialogs();
   const isFocused = useIsFocused();
   const textInput = useRef<TextInput>(null);
@@ -74,12 +76,15 @@ export function PresetForm({
       message: 'Prompts that you improved with it stay as they are.',
       confirmLabel: 'Delete',
     });
-    if (isConfirmed) {
-      const { undo } = await deletePreset(db, id);
-      showToast(`Deleted “${savedName}”`, {
-        label: 'Undo',
-        onPress: () => undo().catch(showError),
-      });
+    if (!isConfirmed) {
+      return;
+    }
+    const isDeleted = await performUndoableAction({
+      name: 'delete',
+      perform: () => deletePreset(db, id),
+      getMessage: () => `Deleted “${savedName}”`,
+    });
+    if (isDeleted) {
       goBack();
     }
   });
