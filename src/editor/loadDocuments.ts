@@ -17,7 +17,7 @@ import {
   updateDocument,
   type EditorStore,
 } from './editorStore';
-import { reconcileTabs, type Tabs } from './tabs';
+import { activateTab, reconcileTabs, type Tabs } from './tabs';
 
 /** Opens the tabs of the last run and one per draft. Returns the ids of the drafts' prompts. */
 export async function restoreDocuments(
