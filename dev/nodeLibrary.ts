@@ -48,3 +48,13 @@ export function openNodeLibrary({
   const connection = openNodeConnection(path);
   return openLibraryDatabase({ connection, crypto, identity, getTime });
 }
+
+/** Leaves the library as after a completed first sync: joined, with an empty queue. */
+export async function markLibraryJoined(db: LibraryDatabase): Promise<void> {
+  await db.write(['sync'], tx =>
+    tx.query
+      .insertInto('syncState')
+      .values({ accountId: 'account', appliedCursor: 0, stagedCursor: 0 })
+      .execute(),
+  );
+}

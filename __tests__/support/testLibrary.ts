@@ -10,6 +10,8 @@ import { indexPendingPrompts } from '../../src/db/searchIndex';
 import { insertMissingTags } from '../../src/db/tagLinks';
 import { listTags } from '../../src/db/tags';
 
+export { markLibraryJoined } from '../../dev/nodeLibrary';
+
 export const DAY_MS = 86_400_000;
 
 export async function openTestLibrary() {
@@ -63,15 +65,6 @@ export async function addCategoryChain(db, names, rootParentId = null) {
 
 export async function indexAllPrompts(db) {
   while ((await indexPendingPrompts(db)) > 0) {}
-}
-
-export function markLibraryJoined(db) {
-  return db.write(['sync'], tx =>
-    tx.query
-      .insertInto('syncState')
-      .values({ accountId: 'account', appliedCursor: 0, stagedCursor: 0 })
-      .execute(),
-  );
 }
 
 export function buildQuery({ collection = 'all', ...overrides } = {}) {

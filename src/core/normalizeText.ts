@@ -4,14 +4,17 @@ import type { PromptText } from './records';
 import { UserFacingError } from './UserFacingError';
 
 // SQLite's text functions stop at NUL, and UTF-8 cannot encode an unpaired surrogate.
-// Under the u flag the surrogate range matches only unpaired ones.
-const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/gu;
+// The u flag would find those too, but Babel's rewrite of it also consumes the preceding character.
+const NUL_OR_SURROGATES_PATTERN =
+  /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
 
 /** Line ends become LF; NUL and unpaired surrogates become U+FFFD. Idempotent. */
 export function normalizeText(text: string): string {
   return text
     .replace(/\r\n?/g, '\n')
-    .replace(UNSTORABLE_CHARACTER_PATTERN, '\ufffd');
+    .replace(NUL_OR_SURROGATES_PATTERN, match =>
+      match.length === 2 ? match : '\ufffd',
+    );
 }
 
 export function normalizePromptText({ title, body }: PromptText): PromptText {

@@ -5,7 +5,7 @@ import { truncateText } from './normalizeText';
 const MAX_FIRST_LINE_LENGTH = 160;
 
 // A code fence's language name does not count as text.
-const TEXT_LINE_PATTERN = /^(?! *```\w* *$).*?[\p{L}\p{N}].{0,200}/mu;
+const TEXT_LINE_PATTERN = /^(?! *```\w* *$).*?[\p{L}\p{N}].*/mu;
 const BLOCK_MARKS_PATTERN = /^(\s*(#{1,6}\s|>|[-*+]\s|\d+[.)]\s|\[[ xX]\]\s))+/;
 const LINK_PATTERN = /!?\[([^\]]+)\]\([^)]*\)/g;
 // Marks inside a word stay, as in snake_case and 2*3*4.
@@ -19,11 +19,12 @@ export function getDisplayTitle(title: string): string {
 /** Returns the first line that holds a letter or digit, without its markdown marks. */
 export function getFirstLine(body: string): string {
   const line = TEXT_LINE_PATTERN.exec(body)?.[0] ?? '';
-  return truncateText(line.trim(), MAX_FIRST_LINE_LENGTH)
+  // The margin leaves room for marks that close beyond the visible part.
+  const text = truncateText(line.trim(), 3 * MAX_FIRST_LINE_LENGTH)
     .replace(BLOCK_MARKS_PATTERN, '')
     .replace(LINK_PATTERN, '$1')
-    .replace(EMPHASIS_PATTERN, '$2')
-    .trim();
+    .replace(EMPHASIS_PATTERN, '$2');
+  return truncateText(text, MAX_FIRST_LINE_LENGTH).trim();
 }
 
 /** Returns a function that names copies "… copy", "… copy 2", never repeating a title. */

@@ -8,9 +8,13 @@ import type { LibraryDatabase, WriteTransaction } from './LibraryDatabase';
 import { updatePromptField, updatePromptFieldWithUndo } from './promptFields';
 import { ROWS_PER_STATEMENT } from './promptRows';
 import { readPrompts } from './prompts';
-import { readValues, selectJsonValues, toSqlBoolean } from './sqlHelpers';
+import { readValues, toSqlBoolean } from './sqlHelpers';
 import { PURGE_TOPICS, purgePrompts } from './trash';
-import { createIdResolver, type UndoableResult } from './undo';
+import {
+  createIdResolver,
+  findUneditedPromptIds,
+  type UndoableResult,
+} from './undo';
 
 export function setPromptsFavorite(
   db: LibraryDatabase,
@@ -102,16 +106,8 @@ export async function duplicatePrompts(
   return {
     changedCount: versionIds.length,
     undo: () =>
-      db.write(PURGE_TOPICS, async tx => {
-        const uneditedCopies = tx.query
-          .selectFrom('promptVersions')
-          .innerJoin('prompts', 'prompts.id', 'promptVersions.promptId')
-          .leftJoin('drafts', 'drafts.promptId', 'prompts.id')
-          .select('prompts.id as value')
-          .where('promptVersions.id', 'in', selectJsonValues(versionIds))
-          .whereRef('prompts.currentVersionId', '=', 'promptVersions.id')
-          .where('drafts.promptId', 'is', null);
-        await purgePrompts(tx, await readValues(tx.query, uneditedCopies));
-      }),
+      db.write(PURGE_TOPICS, async tx =>
+        purgePrompts(tx, await findUneditedPromptIds(tx, versionIds)),
+      ),
   };
 }

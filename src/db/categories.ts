@@ -66,7 +66,7 @@ export async function insertCategory(
   return category;
 }
 
-export async function updateCategoryField<
+async function updateCategoryField<
   Field extends 'name' | 'parentId' | 'sortOrder',
 >(
   tx: WriteTransaction,

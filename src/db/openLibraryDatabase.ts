@@ -29,7 +29,10 @@ const PRAGMAS = [
   'foreign_keys = ON',
   // Android gives SQLite no writable directory for temporary files.
   'temp_store = MEMORY',
-  'cache_size = -16384',
+  // In KiB. The list rows of 50,000 prompts fit.
+  'cache_size = -32768',
+  // In bytes. Without it the log keeps the size of the largest transaction.
+  'journal_size_limit = 8388608',
 ];
 
 /** Rejects with a UserFacingError if the file is unreadable or too new; it is never recreated. */

@@ -1,7 +1,7 @@
 // The tags of one prompt or of a selection.
 import { throwIfInvalid } from '../core/normalizeText';
 import type { Tag } from '../core/records';
-import { getTagNameError, sortTags } from '../core/tags';
+import { getTagNameError } from '../core/tags';
 import type { LibraryDatabase } from './LibraryDatabase';
 import { selectJsonValues } from './sqlHelpers';
 import {
@@ -17,22 +17,6 @@ export interface TagChanges {
   /** Existing tags, or new ones from buildTag, which are created. */
   add?: readonly Tag[];
   removeIds?: readonly string[];
-}
-
-/** Ordered by name. */
-export async function getPromptTags(
-  db: LibraryDatabase,
-  promptId: string,
-): Promise<Tag[]> {
-  return sortTags(
-    await db.read
-      .selectFrom('prompts')
-      .innerJoin('promptTags', 'promptRowId', 'prompts.rowId')
-      .innerJoin('tags', 'tags.id', 'tagId')
-      .select(['tags.id', 'name', 'color'])
-      .where('prompts.id', '=', promptId)
-      .execute(),
-  );
 }
 
 /** Returns, by tag id, how many of `promptIds` have the tag. Tags that none has are absent. */

@@ -35,27 +35,27 @@ export interface PromptsTable {
   contentHash: string;
 }
 
-export interface PromptBodiesTable {
+interface PromptBodiesTable {
   promptRowId: number;
   /** Null where folding changes only ASCII case, which LIKE already ignores. */
   foldedBody: string | null;
   body: string;
 }
 
-export interface PromptVersionsTable extends PromptVersion {
+interface PromptVersionsTable extends PromptVersion {
   /** History is ordered by `sequence`, then `createdAt`, then `id`. */
   sequence: number;
   /** Whether this device's History has displayed the version as a `merge`. */
   isMergeSeen: Generated<SqlBoolean>;
 }
 
-export interface TagsTable extends Tag {
+interface TagsTable extends Tag {
   /** Linked prompts outside Trash. Maintained by triggers. */
   promptCount: Generated<number>;
 }
 
 /** The number of prompts with each combination of these fields. Maintained by triggers. */
-export interface PromptCountsTable {
+interface PromptCountsTable {
   /** The empty string stands for Uncategorized. */
   categoryId: string;
   isFavorite: SqlBoolean;
@@ -64,13 +64,13 @@ export interface PromptCountsTable {
   promptCount: number;
 }
 
-export interface DraftsTable {
+interface DraftsTable {
   /** Not a foreign key: a new prompt has a draft before it has a row. */
   promptId: string;
   draftJson: string;
 }
 
-export interface ImproveAttemptsTable {
+interface ImproveAttemptsTable {
   id: string;
   promptId: string;
   originalBody: string;

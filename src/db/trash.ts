@@ -12,7 +12,7 @@ import { deletePromptRows } from './promptRows';
 import { readValues, selectJsonValues } from './sqlHelpers';
 import { enqueuePurge } from './sync/enqueue';
 import { getJoinedAccountId } from './sync/syncState';
-import type { UndoableResult } from './undo';
+import { findUneditedPromptIds, type UndoableResult } from './undo';
 
 export const PURGE_TOPICS: ChangeTopic[] = [
   'prompts',
@@ -37,15 +37,43 @@ export function trashPrompts(
   });
 }
 
-export function restorePrompts(
+/** Undo brings back each deletion date. It spares edited prompts, which an old date could soon purge. */
+export async function restorePrompts(
   db: LibraryDatabase,
   promptIds: readonly string[],
 ): Promise<UndoableResult> {
-  return updatePromptFieldWithUndo(db, {
-    promptIds,
-    field: 'deletedAt',
-    value: null,
-  });
+  const { changedCount, inverseUpdates, versionIds } = await db.write(
+    ['prompts'],
+    async tx => ({
+      ...(await updatePromptField(tx, {
+        promptIds,
+        field: 'deletedAt',
+        value: null,
+      })),
+      versionIds: await readValues(
+        tx.query,
+        tx.query
+          .selectFrom('prompts')
+          .select('currentVersionId as value')
+          .where('id', 'in', selectJsonValues(promptIds)),
+      ),
+    }),
+  );
+  return {
+    changedCount,
+    undo: () =>
+      db.write(['prompts'], async tx => {
+        const uneditedIds = new Set(
+          await findUneditedPromptIds(tx, versionIds),
+        );
+        for (const update of inverseUpdates) {
+          await updatePromptField(tx, {
+            ...update,
+            promptIds: update.promptIds.filter(id => uneditedIds.has(id)),
+          });
+        }
+      }),
+  };
 }
 
 export async function purgePrompts(
@@ -91,8 +119,9 @@ export function deletePromptsForever(
   return purgeTrashed(db, sql`id IN ${selectJsonValues(promptIds)}`);
 }
 
+/** Deletes only what Trash displays. */
 export function emptyTrash(db: LibraryDatabase): Promise<number> {
-  return purgeTrashed(db, sql`TRUE`);
+  return purgeTrashed(db, sql`deletedAt > ${getTrashCutoff(db.getTime())}`);
 }
 
 /** Does nothing once the library has joined an account: a wrong device clock must not empty Trash. */

@@ -1,4 +1,5 @@
-import type { LibraryDatabase } from './LibraryDatabase';
+import type { LibraryDatabase, WriteTransaction } from './LibraryDatabase';
+import { readValues, selectJsonValues } from './sqlHelpers';
 
 export interface UndoableResult {
   /** The number of records that the action changed. With 0 there is nothing to undo. */
@@ -36,4 +37,22 @@ export function createIdResolver(db: LibraryDatabase): IdResolver {
           currentId === oldId ? (newId as typeof id) : currentId,
         id,
       );
+}
+
+/** Returns the prompts whose current version is still one of `versionIds`, and that have no draft. */
+export function findUneditedPromptIds(
+  tx: WriteTransaction,
+  versionIds: readonly string[],
+): Promise<string[]> {
+  return readValues(
+    tx.query,
+    tx.query
+      .selectFrom('promptVersions')
+      .innerJoin('prompts', 'prompts.id', 'promptVersions.promptId')
+      .leftJoin('drafts', 'drafts.promptId', 'prompts.id')
+      .select('prompts.id as value')
+      .where('promptVersions.id', 'in', selectJsonValues(versionIds))
+      .whereRef('prompts.currentVersionId', '=', 'promptVersions.id')
+      .where('drafts.promptId', 'is', null),
+  );
 }

@@ -11,6 +11,7 @@ test.each([
     'Use `code`, snake_case_name, 2*3*4 and {{_name_}}',
     'Use code, snake_case_name, 2*3*4 and {{_name_}}',
   ],
+  [`**${'x'.repeat(170)}**`, 'x'.repeat(160)],
   ['#hashtag', '#hashtag'],
   ['***\n翻译', '翻译'],
   ['--- ***', ''],

@@ -1,9 +1,5 @@
 import { buildTag, deriveTagId } from '../../../src/core/tags';
-import {
-  changePromptTags,
-  getPromptTags,
-  getTagCoverage,
-} from '../../../src/db/promptTags';
+import { changePromptTags, getTagCoverage } from '../../../src/db/promptTags';
 import {
   createTag,
   mergeTags,
@@ -12,8 +8,10 @@ import {
 } from '../../../src/db/tags';
 import {
   addPrompts,
+  buildQuery,
   getTagCounts,
   openTestLibrary,
+  readAllPages,
 } from '../../support/testLibrary';
 
 let db;
@@ -44,7 +42,10 @@ test.each(['DRAFT', 'final'])(
     ]);
     await setTagColor(db, deriveTagId('draft'), 'pink');
     await renameTag(db, deriveTagId('draft'), name);
-    expect(await getPromptTags(db, promptId)).toEqual([buildTag(name, 'pink')]);
+    const items = await readAllPages(db, buildQuery({ collection: 'trash' }));
+    expect(items).toMatchObject([
+      { id: promptId, tags: [buildTag(name, 'pink')] },
+    ]);
   },
 );
 

@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import { saveDraft } from '../../../src/db/drafts';
 import { countPrompts } from '../../../src/db/promptCounts';
+import { savePrompt } from '../../../src/db/savePrompt';
 import {
   deletePromptsForever,
   emptyTrash,
   purgeExpiredPrompts,
+  restorePrompts,
   trashPrompts,
 } from '../../../src/db/trash';
 import {
@@ -51,6 +53,22 @@ test.each([
 
   await emptyTrash(db);
   expect((await selectRows.execute(db.read)).rows).toHaveLength(0);
+});
+
+test('Undo of Restore leaves a prompt that was edited since', async () => {
+  const base = { title: 'Old', body: '' };
+  const ids = await addPrompts(
+    db,
+    Array(2).fill({ ...base, deletedAt: db.clock.now }),
+  );
+  const result = await restorePrompts(db, ids);
+  await savePrompt(db, {
+    promptId: ids[0],
+    base,
+    text: { ...base, title: 'Edited' },
+  });
+  await result.undo();
+  expect(await listTitles(db)).toEqual(['Edited']);
 });
 
 describe('after 30 days', () => {

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { LibraryKysely } from '../LibraryDatabase';
 import type { SqlBoolean } from '../schema';
 import { readValues } from '../sqlHelpers';
-import type { ListPosition, ListView, SqlFragment } from './listView';
+import type { ListPosition, ListView } from './listView';
 import type { RowFilter } from './rowFilters';
 
 export interface RowRequest {
@@ -21,7 +21,7 @@ type FilteredRequest = RowRequest & { filter: RowFilter };
 
 /** Below this share of matching rows, the scan gives way to the index. */
 const MIN_SCAN_HIT_RATE = 0.1;
-const MAX_ROWS_PER_STATEMENT = 500;
+const MAX_ROWS_PER_STATEMENT = 300;
 
 function throwIfCanceled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) {
@@ -60,25 +60,9 @@ async function scanWhileFrequent(
   return { rowIds, resumeAfter: position };
 }
 
-async function readCandidateIds(
-  kysely: LibraryKysely,
-  { view, filter, after, signal }: FilteredRequest,
-  orderBy: SqlFragment,
-): Promise<number[]> {
-  throwIfCanceled(signal);
-  const candidates = await filter.selectCandidates();
-  const source = candidates
-    ? sql`prompts NOT INDEXED WHERE rowId IN (${candidates}) AND`
-    : sql`${view.indexedTable} WHERE`;
-  return readValues<number>(
-    kysely,
-    sql`SELECT rowId AS value FROM ${source} ${view.buildCondition(after)} ${orderBy}`,
-  );
-}
-
 async function confirmCandidates(
   kysely: LibraryKysely,
-  { filter, limit, signal }: FilteredRequest,
+  { view, filter, limit, signal }: FilteredRequest,
   candidateIds: readonly number[],
 ): Promise<number[]> {
   const rowIds: number[] = [];
@@ -93,8 +77,9 @@ async function confirmCandidates(
     const matches = await readValues<number>(
       kysely,
       sql`SELECT candidate.value FROM json_each(${JSON.stringify(batch)}) AS candidate
-        CROSS JOIN prompts ON prompts.rowId = candidate.value
-        WHERE ${filter.condition} LIMIT ${Math.min(limit - rowIds.length, batch.length)}`,
+        CROSS JOIN prompts NOT INDEXED ON prompts.rowId = candidate.value
+        WHERE ${view.buildCondition(null)} AND ${filter.condition}
+        LIMIT ${Math.min(limit - rowIds.length, batch.length)}`,
     );
     rowIds.push(...matches);
   }
@@ -105,22 +90,34 @@ async function findAmongCandidates(
   kysely: LibraryKysely,
   request: FilteredRequest,
 ): Promise<number[]> {
-  const candidateIds = await readCandidateIds(
+  const { view, filter, after, signal } = request;
+  throwIfCanceled(signal);
+  const candidates = await filter.selectCandidates();
+  const source = candidates
+    ? sql`prompts NOT INDEXED WHERE rowId IN (${candidates}) AND`
+    : sql`${view.indexedTable} WHERE`;
+  const candidateIds = await readValues<number>(
     kysely,
-    request,
-    request.view.orderBy,
+    sql`SELECT rowId AS value FROM ${source} ${view.buildCondition(after)} ${view.orderBy}`,
   );
   return confirmCandidates(kysely, request, candidateIds);
 }
 
 export async function countMatchingRows(
   kysely: LibraryKysely,
-  options: Pick<FilteredRequest, 'view' | 'filter' | 'signal'>,
+  { view, filter, signal }: Pick<FilteredRequest, 'view' | 'filter' | 'signal'>,
 ): Promise<number> {
-  const request = { ...options, after: null, limit: Infinity };
-  const candidateIds = await readCandidateIds(kysely, request, sql``);
-  // Storage order reads each page of the file once.
-  candidateIds.sort((left, right) => left - right);
+  const candidates =
+    (await filter.selectCandidates()) ??
+    sql`SELECT rowId FROM ${view.indexedTable} WHERE ${view.buildCondition(null)}`;
+  throwIfCanceled(signal);
+  // Row id order reads each page of the file once.
+  const candidateIds = await readValues<number>(
+    kysely,
+    sql`WITH candidates (value) AS (${candidates})
+      SELECT DISTINCT value FROM candidates ORDER BY value`,
+  );
+  const request = { view, filter, after: null, limit: Infinity, signal };
   return (await confirmCandidates(kysely, request, candidateIds)).length;
 }
 

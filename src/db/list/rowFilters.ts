@@ -136,11 +136,12 @@ export async function buildQueryFilters(
   }
 
   const tags = await kysely.selectFrom('tags').select(['id', 'name']).execute();
+  const foldedTags = tags.map(({ id, name }) => ({ id, name: foldText(name) }));
   const titleTerms = terms.map(text => ({ text, tagIds: [] }));
   const promptTerms = terms.map(text => ({
     text,
-    tagIds: tags
-      .filter(tag => foldText(tag.name).includes(text))
+    tagIds: foldedTags
+      .filter(tag => tag.name.includes(text))
       .map(tag => tag.id),
   }));
 
