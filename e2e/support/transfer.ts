@@ -60,3 +60,9 @@ export async function submitExport(page, format) {
   await sheet.getByRole('radio', { name: format, exact: true }).click();
   return captureSharedFile(page, () => getButton(sheet, 'Export').click());
 }
+
+/** Exports the Library's current view. */
+export async function exportLibrary(page, format) {
+  await selectMenuItem(page, 'Library menu', 'Export');
+  return submitExport(page, format);
+}
