@@ -9,7 +9,7 @@ import { getJoinedAccountId } from '../../db/sync/syncState';
 
 /** Returns the function that makes a new session current, which starts sync. */
 export function useSessionActivation(
-  onActivated: () => void,
+  onFinished: () => void,
 ): (session: Session) => Promise<void> {
   const navigation = useNavigation();
   const client = useBackendClient();
@@ -31,12 +31,12 @@ export function useSessionActivation(
 
   return async session => {
     // A user who left the screen while the server was slow has declined to sync.
-    if (!navigation.isFocused() || !(await confirmUpload(session.account))) {
+    if (navigation.isFocused() && (await confirmUpload(session.account))) {
+      await client.sessionStore.saveSession(session);
+      showToast('Signed in. Sync is on.');
+    } else {
       revokeSession(client, session);
-      return;
     }
-    await client.sessionStore.saveSession(session);
-    showToast('Signed in. Sync is on.');
-    onActivated();
+    onFinished();
   };
 }
