@@ -23,3 +23,10 @@ export function openLinkInRunningApp(page, appLink) {
     dispatchEvent(new PopStateEvent('popstate'));
   }, getPreviewPath(appLink));
 }
+
+/** The document that a phone would pass to its widget. */
+export function readWidgetSnapshot(page) {
+  return page.evaluate(() =>
+    JSON.parse(localStorage.getItem('preview.widgetSnapshot')),
+  );
+}

@@ -17,7 +17,7 @@ export function PromptNotFoundScreen({
         detail="It may have been deleted forever, or it hasn’t synced to this device yet."
       >
         <Button
-          label="Go to library"
+          label="Open library"
           onPress={() => navigation.popTo('Library')}
         />
       </EmptyState>
