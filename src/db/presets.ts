@@ -27,6 +27,10 @@ function parsePresetInput({ name, text }: PresetInput): PresetInput {
   return fields;
 }
 
+function isSamePreset(left: PresetInput, right: PresetInput): boolean {
+  return left.name === right.name && left.text === right.text;
+}
+
 function readPresetFields(
   kysely: LibraryKysely,
   presetId: string,
@@ -73,24 +77,32 @@ export function createPreset(
   return db.write(['presets'], tx => insertPreset(tx, input));
 }
 
-/** If another device has deleted the preset, the edit is kept as a new one. */
+/**
+ * `base` holds the fields that the form opened with. If another device has since changed
+ * or deleted the preset, the edit is kept as a new one, because presets have no History.
+ */
 export function updatePreset(
   db: LibraryDatabase,
   presetId: string,
   input: PresetInput,
+  base?: PresetInput,
 ): Promise<void> {
   return db.write(['presets'], async tx => {
-    const base = await readPresetFields(tx.query, presetId);
-    if (!base) {
-      await insertPreset(tx, input);
+    const fields = parsePresetInput(input);
+    const stored = await readPresetFields(tx.query, presetId);
+    if ([stored, base].some(other => other && isSamePreset(fields, other))) {
+      return;
+    }
+    if (!stored || (base && !isSamePreset(stored, base))) {
+      await insertPreset(tx, fields);
       return;
     }
     await tx.query
       .updateTable('presets')
-      .set(parsePresetInput(input))
+      .set(fields)
       .where('id', '=', presetId)
       .execute();
-    await enqueuePresetSave(tx, presetId, base);
+    await enqueuePresetSave(tx, presetId, stored);
   });
 }
 

@@ -1,10 +1,10 @@
 // Reads prompts by id.
 import { sql } from 'kysely';
-import type { Prompt } from '../core/records';
+import type { Prompt, SyncState } from '../core/records';
 import type { LibraryDatabase, LibraryKysely } from './LibraryDatabase';
 import { selectJsonValues } from './sqlHelpers';
 
-export interface StoredPrompt extends Omit<Prompt, 'syncState'> {
+export interface StoredPrompt extends Prompt {
   currentVersionId: string;
   tagIds: string[];
 }
@@ -13,6 +13,19 @@ export type PromptHeader = Pick<
   Prompt,
   'id' | 'title' | 'contentHash' | 'deletedAt'
 >;
+
+/** A condition on a row of `prompts`: it has a `merge` version that History has not displayed. */
+export const HAS_UNSEEN_MERGE = sql`EXISTS (
+  SELECT 1 FROM promptVersions INDEXED BY unseenMergeVersions
+  WHERE promptId = prompts.id AND source = 'merge' AND isMergeSeen = 0)`;
+
+// Derived rather than stored, so that it cannot disagree with the queue.
+const SYNC_STATE = sql<SyncState>`CASE
+  WHEN NOT EXISTS (SELECT 1 FROM syncState) THEN 'local'
+  WHEN ${HAS_UNSEEN_MERGE} THEN 'conflict'
+  WHEN EXISTS (SELECT 1 FROM syncQueue WHERE recordId = prompts.id)
+    OR prompts.id IN (SELECT recordId FROM syncParkedItems) THEN 'pending'
+  ELSE 'synced' END`;
 
 function orderByIds<Row extends { id: string }>(
   rows: readonly Row[],
@@ -43,6 +56,7 @@ export async function readPrompts(
       'lastUsedAt',
       'revision',
       'currentVersionId',
+      SYNC_STATE.as('syncState'),
       sql<string>`(SELECT json_group_array(tagId) FROM promptTags
         WHERE promptTags.promptRowId = prompts.rowId)`.as('tagIds'),
     ])

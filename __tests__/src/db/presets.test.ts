@@ -38,6 +38,13 @@ test('an edit of a deleted preset is kept as a new one', async () => {
   expect((await listPresets(db)).at(-1)).toMatchObject({ name: 'Edited' });
 });
 
+test('an edit from an outdated base keeps both texts', async () => {
+  await updatePreset(db, starter.id, { ...starter, text: 'Remote' }, starter);
+  await updatePreset(db, starter.id, { ...starter, text: 'Local' }, starter);
+  const presets = await listPresets(db);
+  expect([presets[0].text, presets.at(-1).text]).toEqual(['Remote', 'Local']);
+});
+
 test('a duplicate gets a distinct name', async () => {
   expect(await duplicatePreset(db, starter.id)).toMatchObject({
     name: `${starter.name} copy`,

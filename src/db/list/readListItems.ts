@@ -10,6 +10,7 @@ import {
 } from '../../core/searchHighlights';
 import { sortTags } from '../../core/tags';
 import type { LibraryKysely } from '../LibraryDatabase';
+import { HAS_UNSEEN_MERGE } from '../prompts';
 import type { SqlBoolean } from '../schema';
 import type { ListPosition, ListView, SqlFragment } from './listView';
 
@@ -88,10 +89,7 @@ export async function readListItems(
   const { rows } = await sql<ItemRow>`
     SELECT prompts.rowId, ${view.sortColumn} AS sortValue, prompts.id, title, firstLine,
       categoryId, isFavorite, aiImproved, isTemplate, createdAt, updatedAt, deletedAt,
-      EXISTS (
-        SELECT 1 FROM promptVersions INDEXED BY unseenMergeVersions
-        WHERE promptId = prompts.id AND source = 'merge' AND isMergeSeen = 0
-      ) AS hasUnseenMerge,
+      ${HAS_UNSEEN_MERGE} AS hasUnseenMerge,
       (
         SELECT json_group_array(json_object('id', tags.id, 'name', name, 'color', color))
         FROM promptTags CROSS JOIN tags ON tags.id = tagId WHERE promptRowId = prompts.rowId
