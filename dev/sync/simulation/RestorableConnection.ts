@@ -28,7 +28,7 @@ export class RestorableConnection implements SqlConnection {
     connection.database.exec('PRAGMA page_size = 1024');
     const identity = { deviceId: '', deviceName: '' };
     await openLibraryDatabase({ connection, crypto: nodeCrypto, identity });
-    connection.database.exec('SAVEPOINT install; SAVEPOINT backup');
+    connection.database.exec('BEGIN; SAVEPOINT backup');
     connection.isMigrated = true;
     return connection;
   }
@@ -70,7 +70,7 @@ export class RestorableConnection implements SqlConnection {
   }
 
   restoreFreshInstall(): void {
-    this.database.exec('ROLLBACK TO install; SAVEPOINT backup');
+    this.database.exec('ROLLBACK; BEGIN; SAVEPOINT backup');
   }
 
   async close(): Promise<void> {
