@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { openSimulator } from '../dev/sync/simulation/simulator';
 import { formatCount, formatNumber } from '../src/core/formatCount';
 
-const PROGRESS_INTERVAL = 250;
+const PROGRESS_INTERVAL = 500;
 
 const optionsSchema = z.object({
   seeds: z.coerce.number().int().positive().default(1_000),

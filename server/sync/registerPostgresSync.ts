@@ -26,10 +26,16 @@ export function registerPostgresSync(
   });
   registerSyncRoutes(app, service, guards);
 
-  const purgeTimer = setInterval(() => {
-    service
-      .purgeExpiredTrash()
+  let lastPurge = Promise.resolve();
+  function startPurge(): void {
+    lastPurge = lastPurge
+      .then(service.purgeExpiredTrash)
       .catch(error => app.log.error({ err: error }, 'Trash purge failed'));
-  }, PURGE_INTERVAL_MS);
-  app.addHook('onClose', async () => clearInterval(purgeTimer));
+  }
+  startPurge();
+  const purgeTimer = setInterval(startPurge, PURGE_INTERVAL_MS);
+  app.addHook('onClose', async () => {
+    clearInterval(purgeTimer);
+    await lastPurge;
+  });
 }

@@ -169,7 +169,6 @@ async function findViolation(invariant) {
   for (let seed = 1; seed <= MAX_SEED; seed++) {
     const outcome = await simulator.runSeed(seed).catch(error => error);
     if (outcome.invariant === invariant) {
-      console.log('FOUND', invariant, seed);
       return outcome;
     }
   }

@@ -11,7 +11,7 @@ import type {
 import { selectJsonValues } from '../sqlHelpers';
 
 /** Small enough for a slow connection. With the largest item added, under MAX_SYNC_MESSAGE_BYTES. */
-const BATCH_TARGET_BYTES = 1024 * 1024;
+const BATCH_TARGET_BYTES = 512 * 1024;
 
 const ITEM_COLUMNS = sql`id, tableName, recordId, op, revision, updatedAt`;
 

@@ -1,6 +1,7 @@
 // What the app displays about sync.
 import { sql } from 'kysely';
 import { getDisplayTitle } from '../../core/promptSummary';
+import type { SyncState } from '../../core/records';
 import { parseLinkId, type SyncTable } from '../../core/sync/fields';
 import type { LibraryDatabase } from '../LibraryDatabase';
 
@@ -76,4 +77,22 @@ export async function readSyncSummary(
     .executeTakeFirstOrThrow();
   const parkedItems = counts.parkedCount > 0 ? await listParkedItems(db) : [];
   return { ...counts, parkedItems };
+}
+
+/** Derived rather than stored, so that a bulk action does not rewrite each prompt twice. */
+export async function getPromptSyncState(
+  db: LibraryDatabase,
+  promptId: string,
+): Promise<SyncState> {
+  const syncState = sql<SyncState>`CASE
+    WHEN NOT EXISTS (SELECT 1 FROM syncState) THEN 'local'
+    WHEN EXISTS (SELECT 1 FROM syncQueue WHERE recordId = ${promptId}) THEN 'pending'
+    WHEN EXISTS (
+      SELECT 1 FROM promptVersions WHERE promptId = ${promptId} AND source = 'merge' AND isMergeSeen = 0
+    ) THEN 'conflict'
+    ELSE 'synced' END`;
+  const row = await db.read
+    .selectNoFrom(syncState.as('syncState'))
+    .executeTakeFirstOrThrow();
+  return row.syncState;
 }
