@@ -1,0 +1,83 @@
+import {
+  expectToast,
+  expectView,
+  getButton,
+  getPromptRow,
+  launchWithSampleLibrary,
+  openDrawer,
+  openView,
+  selectMenuItem,
+} from '../support/app';
+import {
+  confirmDialog,
+  expectDrawerCounts,
+  expectTitles,
+  getBulkButton,
+  selectPrompts,
+  undoFromToast,
+} from '../support/library';
+import { expect, test } from '../support/test';
+
+test.beforeEach(async ({ page }) => {
+  await launchWithSampleLibrary(page);
+  await openView(page, 'Personal');
+  await selectPrompts(page, ['Café menu', '翻译助手']);
+  await getBulkButton(page, 'Delete').click();
+  await confirmDialog(page, 'Delete');
+  await expectToast(page, 'Moved 2 prompts to Trash');
+});
+
+test('Undo brings deleted prompts back', async ({ page }) => {
+  await undoFromToast(page);
+
+  await expectView(page, 'Personal', 2);
+});
+
+test('a row shows its deletion date and the days left', async ({ page }) => {
+  await openView(page, 'Trash');
+
+  await expect(getPromptRow(page, 'Café menu')).toContainText(
+    /Deleted \w+ \d+ · 30 days left/,
+  );
+});
+
+test('a prompt whose category is gone is restored to Uncategorized', async ({
+  page,
+}) => {
+  await openDrawer(page);
+  await selectMenuItem(page, 'Personal menu', 'Delete');
+  await confirmDialog(page, 'Delete');
+  await openView(page, 'Trash');
+  await selectPrompts(page, ['Café menu', '翻译助手']);
+  await getBulkButton(page, 'Restore').click();
+
+  await expectDrawerCounts(page, { Trash: 0, Uncategorized: 8 });
+});
+
+test('Delete forever removes only the selection', async ({ page }) => {
+  await openView(page, 'Trash');
+  await selectPrompts(page, ['Café menu']);
+  await getBulkButton(page, 'Delete forever').click();
+  await confirmDialog(page, 'Delete forever');
+
+  await expectTitles(page, ['翻译助手']);
+  await expectDrawerCounts(page, { All: 14, Trash: 1 });
+});
+
+test('Empty trash deletes nothing until it is confirmed', async ({ page }) => {
+  await openView(page, 'Trash');
+  await getButton(page, 'Empty trash').click();
+  await confirmDialog(page, 'Cancel');
+  await expectView(page, 'Trash', 2);
+
+  await getButton(page, 'Empty trash').click();
+  await confirmDialog(page, 'Delete forever');
+  await expect(page.getByText('Trash is empty')).toBeVisible();
+});
+
+test('prompts leave Trash after 30 days', async ({ page }) => {
+  await page.clock.setSystemTime(Date.now() + 31 * 24 * 3_600_000);
+  await page.reload();
+
+  await expectDrawerCounts(page, { All: 14, Trash: 0 });
+});
