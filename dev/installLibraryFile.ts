@@ -3,7 +3,9 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 import { DATABASE_FILE_NAME } from '../src/device/opSqliteConnection';
 
-const SQLITE_DIRECTORY = path.dirname(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'));
+const SQLITE_DIRECTORY = path.dirname(
+  require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
+);
 
 // The pool's name is the one that op-sqlite's web build opens.
 const WORKER_SOURCE = `
@@ -15,11 +17,23 @@ const WORKER_SOURCE = `
     postMessage('done');
   };`;
 
-export async function installLibraryFile(page: Page, previewUrl: string, libraryPath: string): Promise<void> {
+export async function installLibraryFile(
+  page: Page,
+  previewUrl: string,
+  libraryPath: string,
+): Promise<void> {
   const context = page.context();
-  await context.route('**/install/', route => route.fulfill({ contentType: 'text/html', body: '<input type="file">' }));
-  await context.route('**/install/worker.js', route => route.fulfill({ contentType: 'text/javascript', body: WORKER_SOURCE }));
-  await context.route('**/install/sqlite3.*', route => route.fulfill({ path: path.join(SQLITE_DIRECTORY, path.basename(route.request().url())) }));
+  await context.route('**/install/', route =>
+    route.fulfill({ contentType: 'text/html', body: '<input type="file">' }),
+  );
+  await context.route('**/install/worker.js', route =>
+    route.fulfill({ contentType: 'text/javascript', body: WORKER_SOURCE }),
+  );
+  await context.route('**/install/sqlite3.*', route =>
+    route.fulfill({
+      path: path.join(SQLITE_DIRECTORY, path.basename(route.request().url())),
+    }),
+  );
 
   await page.goto(`${previewUrl}/install/`);
   await page.locator('input').setInputFiles(libraryPath);
