@@ -31,11 +31,21 @@ function cycleFocus(event: KeyboardEvent): void {
   controls.at((focusedIndex + step) % controls.length)?.focus();
 }
 
+/** What the app hides from screen readers, such as the list beside the open drawer, cannot take focus either. */
+function updateInertness(mutations: MutationRecord[]): void {
+  for (const { type, target } of mutations) {
+    if (type === 'attributes' && target instanceof HTMLElement) {
+      target.inert = target.ariaHidden === 'true';
+    }
+  }
+}
+
 /** Moves focus into a modal that opens, keeps it there, and returns it when the modal closes. */
 export function installFocusTrap(): void {
   const openersByModal = new Map<HTMLElement, HTMLElement | null>();
 
-  function updateFocus(): void {
+  function updateFocus(mutations: MutationRecord[]): void {
+    updateInertness(mutations);
     const openModals = findOpenModals();
     for (const [modal, opener] of openersByModal) {
       if (!openModals.includes(modal)) {

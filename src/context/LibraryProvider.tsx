@@ -6,14 +6,36 @@ import {
 } from 'react';
 import { ErrorState } from '../components/ErrorState';
 import { Screen } from '../components/Screen';
+import type { LibraryDatabase } from '../db/LibraryDatabase';
 import { openLibraryDatabase } from '../db/openLibraryDatabase';
+import type { DeviceServices } from '../device/DeviceServices';
 import { LibraryContext } from './LibraryContext';
 import { refetchLibraryQueries } from './queryClient';
 import { useServices } from './ServicesContext';
 
+// Android can remount the app in the same process, where the first connection still holds the file's lock.
+const openDatabases = new WeakMap<DeviceServices, Promise<LibraryDatabase>>();
+
+function getLibraryDatabase(
+  services: DeviceServices,
+): Promise<LibraryDatabase> {
+  let database = openDatabases.get(services);
+  if (!database) {
+    const { crypto, identity } = services;
+    database = services
+      .openSqlConnection()
+      .then(connection =>
+        openLibraryDatabase({ connection, crypto, identity }),
+      );
+    openDatabases.set(services, database);
+    database.catch(() => openDatabases.delete(services));
+  }
+  return database;
+}
+
 /** Opens the database, and renders an error screen instead of its children if that fails. */
 export function LibraryProvider({ children }: PropsWithChildren): ReactElement {
-  const { openSqlConnection, crypto, identity } = useServices();
+  const services = useServices();
   const queryClient = useQueryClient();
   const {
     data: db,
@@ -21,14 +43,7 @@ export function LibraryProvider({ children }: PropsWithChildren): ReactElement {
     refetch,
   } = useQuery({
     queryKey: ['libraryDatabase'],
-    queryFn: async () =>
-      openLibraryDatabase({
-        connection: await openSqlConnection(),
-        crypto,
-        identity,
-      }),
-    // The connection holds an exclusive lock, so a remount must reuse it.
-    gcTime: Infinity,
+    queryFn: () => getLibraryDatabase(services),
     structuralSharing: false,
   });
 

@@ -9,7 +9,7 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../../components/ErrorState';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { useActivePromptId } from '../../../context/EditorContext';
@@ -122,7 +122,7 @@ const PromptRows = memo(
           onEndReached={onEndReached}
           onEndReachedThreshold={2}
           maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={Keyboard.dismiss}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />
