@@ -17,6 +17,7 @@ import { importPage } from './apply/importPage';
 import { restorePage } from './apply/restorePage';
 import type { ImportResult } from './importResult';
 import { reportProgress, type TransferOptions } from './paging';
+import { EMPTY_OUTLINE } from './portableRecords';
 import {
   readBackupFile,
   readImportFile,
@@ -45,19 +46,20 @@ async function writePages(
 ): Promise<ImportResult> {
   const run = createImportRun();
   try {
-    for await (const { outline, errors, fraction, ...page } of pages) {
+    for await (const page of pages) {
       if (signal?.aborted) {
         break;
       }
+      const outline = page.outline ?? EMPTY_OUTLINE;
       const prompts = page.prompts.map(prompt => ({
         ...prompt,
         id: prompt.id ?? db.crypto.createUuid(),
         contentHash: computeContentHash(db.crypto, prompt),
       }));
       await db.write([], tx => writePage(tx, { prompts, outline }, run));
-      run.result.errors.push(...errors);
+      run.result.errors.push(...page.errors);
       run.result.damagedEntryCount = outline.damagedEntryCount ?? 0;
-      await reportProgress(onProgress, fraction);
+      await reportProgress(onProgress, page.fraction);
     }
     return run.result;
   } finally {

@@ -169,6 +169,15 @@ test('progress rises in steps to 1', async () => {
   expect(fractions.at(-1)).toBe(1);
 });
 
+test('subscribers are notified once, not for each page', async () => {
+  const listener = jest.fn();
+  db.subscribe(listener);
+
+  await importRecords(db, createRecords(600));
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 describe('an interrupted import', () => {
   const records = createRecords(1200).map(record => ({
     ...record,
@@ -189,8 +198,10 @@ describe('an interrupted import', () => {
 
   test('completes without duplicates after it was stopped', async () => {
     const controller = new AbortController();
-    db.subscribe(() => controller.abort());
-    await importRecords(db, records, { signal: controller.signal });
+    await importRecords(db, records, {
+      signal: controller.signal,
+      onProgress: fraction => fraction > 0.3 && controller.abort(),
+    });
 
     await expectSecondRunToComplete();
   });

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import { SectionRow } from '../../components/SectionRow';
+import { useFlushEditor } from '../../context/EditorContext';
 import { useImportController } from '../../context/ImportContext';
 import { usePreferenceValue } from '../../context/PreferencesContext';
 import { useToast } from '../../context/ToastContext';
@@ -32,6 +33,7 @@ export function BackupSettingsScreen(): ReactElement {
   const dependencies = useBackupDependencies();
   const { startRestore } = useImportController();
   const { showToast } = useToast();
+  const flushEditor = useFlushEditor();
   const [fraction, setFraction] = useState(0);
   const lastAttempt = usePreferenceValue(LAST_BACKUP_ATTEMPT);
   const backups = useQuery({
@@ -43,6 +45,7 @@ export function BackupSettingsScreen(): ReactElement {
 
   const backupAction = useAsyncAction(async () => {
     setFraction(0);
+    await flushEditor();
     showToast(OUTCOME_MESSAGES[await runBackup(dependencies, setFraction)]);
   });
 

@@ -9,6 +9,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet, type SheetVisibilityProps } from '../../components/Sheet';
 import { SheetContent } from '../../components/SheetContent';
 import { Toggle } from '../../components/Toggle';
+import { useFlushEditor } from '../../context/EditorContext';
 import { useLibraryDatabase } from '../../context/LibraryContext';
 import { useServices } from '../../context/ServicesContext';
 import { getUserMessage } from '../../core/UserFacingError';
@@ -61,6 +62,7 @@ export function ExportSheet(props: ExportSheetProps): ReactElement {
 function ExportForm({ scopes, onClose }: ExportSheetProps): ReactElement {
   const db = useLibraryDatabase();
   const { files, fileSharer } = useServices();
+  const flushEditor = useFlushEditor();
   const [format, setFormat] = useState<ExportFormat>('json');
   const [scopeIndex, setScopeIndex] = useState(0);
   const [includeVersions, setIncludeVersions] = useState(false);
@@ -77,6 +79,8 @@ function ExportForm({ scopes, onClose }: ExportSheetProps): ReactElement {
       const { signal } = abortController.current;
       setErrorMessage(null);
       setFraction(0);
+      // In the wide layout, the editor beside the list may hold unsaved text.
+      await flushEditor();
       const { exportPrompts } = await import('../../transfer/exportPrompts');
       const exportedFile = await exportPrompts(db, files, {
         format,

@@ -41,19 +41,14 @@ function findEitherOrderNumbers(text: string): [number, number] | null {
   return match && [Number(match[1]), Number(match[2] ?? match[3])];
 }
 
-/** Returns the order that a number above 12 proves, or null without proof or with proof of both. */
-export function findDateOrder(values: readonly unknown[]): DateOrder | null {
-  const pairs = values.flatMap(value => {
-    const pair =
-      typeof value === 'string' && findEitherOrderNumbers(value.trim());
-    return pair ? [pair] : [];
-  });
-  const isDayFirst = pairs.some(([first]) => first > 12);
-  const isMonthFirst = pairs.some(([, second]) => second > 12);
-  if (isDayFirst === isMonthFirst) {
+/** Returns the order that a number above 12 proves, as in 25/3/2024. */
+export function findProvenOrder(value: unknown): DateOrder | null {
+  const pair =
+    typeof value === 'string' && findEitherOrderNumbers(value.trim());
+  if (!pair || Math.max(...pair) <= 12) {
     return null;
   }
-  return isDayFirst ? 'dayFirst' : 'monthFirst';
+  return pair[0] > 12 ? 'dayFirst' : 'monthFirst';
 }
 
 function getDateOrder(
@@ -64,7 +59,7 @@ function getDateOrder(
   if (!pair) {
     return DOTTED_PATTERN.test(text) ? 'dayFirst' : null;
   }
-  const order = findDateOrder([text]) ?? fileOrder;
+  const order = findProvenOrder(text) ?? fileOrder;
   if (!order && pair[0] !== pair[1]) {
     throw new UserFacingError(
       `The date ${quoteValue(text)} is ambiguous: the day or the month could come first. Write it as YYYY-MM-DD.`,
@@ -147,8 +142,8 @@ function parseDateText(text: string, fileOrder: DateOrder | null): number {
 }
 
 /**
- * Returns a timestamp, or null for a blank or zero value. `fileOrder` is the result of
- * findDateOrder for the whole file. Throws a UserFacingError for an invalid or ambiguous date.
+ * Returns a timestamp, or null for a blank or zero value. `fileOrder` is the order that the
+ * file's other dates prove. Throws a UserFacingError for an invalid or ambiguous date.
  */
 export function parseDate(
   value: string,

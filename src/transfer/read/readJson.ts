@@ -1,98 +1,60 @@
-import { UserFacingError } from '../../core/UserFacingError';
+// Reads JSON of any layout: an array of records a chunk at a time, anything else in one piece.
+import { attempt } from 'es-toolkit';
 import type { ReadableFile } from '../../device/files';
-import {
-  JSON_END_LINE,
-  JSON_FORMAT_NAME,
-  JSON_PROMPTS_START_LINE,
-} from '../fileLayouts';
-import { interpretJson, type JsonDocument } from './jsonDocument';
-import { CUT_OFF_MESSAGE, parseJson } from './parseJson';
-import type { RawBatch, RawRow } from './rawRecords';
-import { readTextChunks, readTextSample } from './readText';
+import { interpretJson } from './jsonDocument';
+import { parseJson } from './parseJson';
+import type { RawBatch } from './rawRecords';
+import { readTextChunks } from './readText';
 
-/** The start of a Cuefolio export that no other program has reformatted. */
-const LINE_LAYOUT_PATTERN = new RegExp(
-  `^\\{"format":"${JSON_FORMAT_NAME}",.*\\r?\\n"categories":\\[\\r?\\n`,
-);
-const TAIL_SAMPLE_BYTES = 256;
+/** Captures how an array's first record starts, up to its first colon: `{"title":`. */
+const FIRST_RECORD_START_PATTERN = /^\s*\[\s*(\{\s*"[^"]*"\s*:)/;
 
-async function readWholeText(file: ReadableFile): Promise<string> {
-  let text = '';
-  for await (const chunk of readTextChunks(file)) {
-    text += chunk.text;
+/**
+ * Cuts an incomplete array before the last text that starts like its first record. The part before
+ * the cut is valid JSON only if the cut falls between two elements; otherwise this returns null.
+ */
+function splitLeadingRecords(
+  text: string,
+): { records: unknown; remainder: string } | null {
+  const recordStart = FIRST_RECORD_START_PATTERN.exec(text)?.[1];
+  if (!recordStart) {
+    return null;
   }
-  return text;
-}
-
-async function* readWholeJson(file: ReadableFile): AsyncGenerator<RawBatch> {
-  const { outline, records, convertRecord } = interpretJson(
-    parseJson(await readWholeText(file)),
+  const cutIndex = text.lastIndexOf(recordStart);
+  const leadingText = text.slice(0, cutIndex).trimEnd();
+  if (!leadingText.endsWith(',')) {
+    return null;
+  }
+  const [error, records] = attempt(() =>
+    parseJson(`${leadingText.slice(0, -1)}]`),
   );
-  const rows = records.map((record, index) => convertRecord(record, index + 1));
-  yield { outline, rows, fraction: 1 };
+  return error ? null : { records, remainder: `[${text.slice(cutIndex)}` };
 }
 
-async function assertCompleteFile(file: ReadableFile): Promise<void> {
-  const offset = Math.max(file.byteCount - TAIL_SAMPLE_BYTES, 0);
-  const tail = await readTextSample(file, offset, TAIL_SAMPLE_BYTES);
-  if (!tail.trimEnd().endsWith(`\n${JSON_END_LINE}`)) {
-    throw new UserFacingError(CUT_OFF_MESSAGE);
-  }
-}
-
-function convertLine(
-  line: string,
-  rowNumber: number,
-  document: JsonDocument,
-): RawRow {
-  let record: unknown;
-  try {
-    record = JSON.parse(line.endsWith(',') ? line.slice(0, -1) : line);
-  } catch {
-    return { rowNumber, reason: 'It is damaged: its line isn’t valid JSON.' };
-  }
-  return document.convertRecord(record, rowNumber);
-}
-
-async function* readJsonLines(file: ReadableFile): AsyncGenerator<RawBatch> {
-  await assertCompleteFile(file);
-  let document: JsonDocument | undefined;
-  let headerText = '';
-  let incompleteLine = '';
+export async function* readJson(file: ReadableFile): AsyncGenerator<RawBatch> {
   let rowNumber = 0;
+  function createBatch(json: unknown, fraction: number): RawBatch {
+    const { outline, records, convertRecord } = interpretJson(json);
+    const rows = records.map(record => convertRecord(record, ++rowNumber));
+    return { outline, rows, fraction };
+  }
 
+  let pendingText = '';
+  let unsplitLength = 0;
   for await (const { text, fraction } of readTextChunks(file)) {
-    const lines = text.split('\n');
-    lines[0] = incompleteLine + lines[0];
-    incompleteLine = lines.pop() ?? '';
-
-    const rows: RawRow[] = [];
-    for (const untrimmedLine of lines) {
-      const line = untrimmedLine.trim();
-      if (!document) {
-        headerText += line;
-        if (line === JSON_PROMPTS_START_LINE) {
-          document = interpretJson(parseJson(headerText + JSON_END_LINE));
-        }
-      } else if (line !== '' && line !== JSON_END_LINE) {
-        rows.push(convertLine(line, ++rowNumber, document));
+    pendingText += text;
+    // Trying again only after the text has doubled keeps the total time linear.
+    if (fraction < 1 && pendingText.length >= 2 * unsplitLength) {
+      const split = splitLeadingRecords(pendingText);
+      if (split) {
+        pendingText = split.remainder;
+        yield createBatch(split.records, fraction);
       }
-    }
-    if (document) {
-      yield { outline: document.outline, rows, fraction };
+      unsplitLength = pendingText.length;
     }
   }
-  if (!document) {
-    throw new UserFacingError('This file’s list of prompts is damaged.');
-  }
-}
-
-/** Reads Cuefolio's one-record-a-line layout a chunk at a time, and any other JSON in one piece. */
-export function readJson(
-  file: ReadableFile,
-  fileStart: string,
-): AsyncGenerator<RawBatch> {
-  return LINE_LAYOUT_PATTERN.test(fileStart)
-    ? readJsonLines(file)
-    : readWholeJson(file);
+  const json = parseJson(pendingText);
+  // A suspended generator would keep the text in memory while its rows are imported.
+  pendingText = '';
+  yield createBatch(json, 1);
 }

@@ -1,4 +1,5 @@
 // The two ways to read a file: any supported format for import, and Cuefolio's own JSON for restore.
+import { compact } from 'es-toolkit';
 import { formatNumber } from '../../core/formatCount';
 import { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_PROMPTS } from '../../core/limits';
 import { UserFacingError } from '../../core/UserFacingError';
@@ -9,25 +10,29 @@ import {
   splitIntoPages,
   type TransferOptions,
 } from '../paging';
-import { EMPTY_OUTLINE, type LibraryOutline } from '../portableRecords';
-import { findDateOrder } from './parseDate';
-import { parseRows, type ParsedRows } from './parseRecord';
-import type { RawBatch, RawRow } from './rawRecords';
+import { findProvenOrder, type DateOrder } from './parseDate';
+import { parseRows, type ParseContext, type ParsedRows } from './parseRecord';
+import type { RawBatch, RawFields, RawRow } from './rawRecords';
 import { readCsv } from './readCsv';
 import { readJson } from './readJson';
+import { hasLineLayout, readJsonLines } from './readJsonLines';
 import { NOT_UTF8_MESSAGE, readTextSample } from './readText';
 
 export interface PromptPage extends ParsedRows {
-  outline: LibraryOutline;
+  outline: RawBatch['outline'];
   /** The progress once this page has been handled, from 0 to 1. */
   fraction: number;
 }
 
 const START_SAMPLE_BYTES = 1024;
-/** The part of an import's progress that reading the file accounts for. */
-const READ_PROGRESS_SHARE = 0.15;
+/** The part of an import's progress that checking the file accounts for. */
+const CHECK_PROGRESS_SHARE = 0.1;
+const NOT_BACKUP_MESSAGE =
+  'This file isn’t a Cuefolio backup. To add prompts from other files, use Import.';
 
-async function readFileStart(file: ReadableFile): Promise<string> {
+type BatchReader = (file: ReadableFile) => AsyncIterable<RawBatch>;
+
+async function selectReader(file: ReadableFile): Promise<BatchReader> {
   const start =
     file.byteCount > 0 ? await readTextSample(file, 0, START_SAMPLE_BYTES) : '';
   if (start.trim() === '' && file.byteCount <= START_SAMPLE_BYTES) {
@@ -37,21 +42,48 @@ async function readFileStart(file: ReadableFile): Promise<string> {
   if (start.slice(0, 2).includes('\0')) {
     throw new UserFacingError(NOT_UTF8_MESSAGE);
   }
-  return start;
+  if (hasLineLayout(start)) {
+    return readJsonLines;
+  }
+  const isJson = /^\s*[[{]/.test(start) && !/\.[ct]sv$/i.test(file.name);
+  return isJson ? readJson : readCsv;
 }
 
-function isJson(file: ReadableFile, fileStart: string): boolean {
-  return /^\s*[[{]/.test(fileStart) && !/\.[ct]sv$/i.test(file.name);
+function getFields(row: RawRow): RawFields {
+  return 'fields' in row ? row.fields : {};
 }
 
 /** Estimates the text in a row, taking each version to be as long as the body. */
 function getTextLength(row: RawRow): number {
-  const { body, versions } = 'fields' in row ? row.fields : {};
+  const { body, versions } = getFields(row);
   const versionCount = Array.isArray(versions) ? versions.length : 0;
   return typeof body === 'string' ? body.length * (1 + versionCount) : 0;
 }
 
-/** Reads the whole file before the first page, so a file that is refused yields nothing. */
+/** Splits each batch into pages, whose progress runs from `startFraction` to 1. */
+async function* parseBatches(
+  batches: AsyncIterable<RawBatch> | RawBatch[],
+  context: ParseContext,
+  startFraction: number,
+): AsyncGenerator<PromptPage> {
+  let batchStart = startFraction;
+  for await (const { outline, rows, fraction } of batches) {
+    const batchEnd = 1 - (1 - startFraction) * (1 - fraction);
+    // A batch without rows still delivers its outline.
+    const pages = rows.length > 0 ? splitIntoPages(rows, getTextLength) : [[]];
+    for (const [index, page] of pages.entries()) {
+      const remainingShare = 1 - (index + 1) / pages.length;
+      yield {
+        ...parseRows(page, context),
+        outline,
+        fraction: batchEnd - (batchEnd - batchStart) * remainingShare,
+      };
+    }
+    batchStart = batchEnd;
+  }
+}
+
+/** Reads the file twice, so that a refusal comes before the first page without holding every row in memory. */
 export async function* readImportFile(
   file: ReadableFile,
   now: number,
@@ -62,66 +94,58 @@ export async function* readImportFile(
       `This file is too large to import. The limit is ${formatFileSize(MAX_IMPORT_FILE_BYTES)}.`,
     );
   }
-  const fileStart = await readFileStart(file);
-  const batches: AsyncIterable<RawBatch> = isJson(file, fileStart)
-    ? readJson(file, fileStart)
-    : readCsv(file);
+  const readBatches = await selectReader(file);
 
-  let outline = EMPTY_OUTLINE;
-  let rows: RawRow[] = [];
-  for await (const batch of batches) {
-    outline = batch.outline ?? EMPTY_OUTLINE;
-    rows = rows.concat(batch.rows);
-    if (rows.length > MAX_IMPORT_PROMPTS) {
+  let rowCount = 0;
+  let onlyBatch: RawBatch | null = null;
+  const provenOrders = new Set<DateOrder | null>();
+  for await (const batch of readBatches(file)) {
+    onlyBatch = rowCount === 0 ? batch : null;
+    rowCount += batch.rows.length;
+    if (rowCount > MAX_IMPORT_PROMPTS) {
       throw new UserFacingError(
         `This file holds too many prompts to import. The limit is ${formatNumber(MAX_IMPORT_PROMPTS)}.`,
       );
     }
-    await reportProgress(onProgress, batch.fraction * READ_PROGRESS_SHARE);
+    for (const { createdAt, updatedAt } of batch.rows.map(getFields)) {
+      provenOrders
+        .add(findProvenOrder(createdAt))
+        .add(findProvenOrder(updatedAt));
+    }
+    await reportProgress(onProgress, batch.fraction * CHECK_PROGRESS_SHARE);
     if (signal?.aborted) {
       return;
     }
   }
-  if (rows.length === 0) {
+  if (rowCount === 0) {
     throw new UserFacingError('This file holds no prompts.');
   }
 
-  const dateOrder = findDateOrder(
-    rows.flatMap(row =>
-      'fields' in row ? [row.fields.createdAt, row.fields.updatedAt] : [],
-    ),
+  const [firstOrder = null, conflictingOrder] = compact([...provenOrders]);
+  yield* parseBatches(
+    onlyBatch ? [onlyBatch] : readBatches(file),
+    { now, dateOrder: conflictingOrder ? null : firstOrder },
+    CHECK_PROGRESS_SHARE,
   );
-  let remainingCount = rows.length;
-  for (const page of splitIntoPages(rows, getTextLength)) {
-    remainingCount -= page.length;
-    yield {
-      ...parseRows(page, { now, dateOrder }),
-      outline,
-      fraction: 1 - ((1 - READ_PROGRESS_SHARE) * remainingCount) / rows.length,
-    };
-  }
 }
 
-/** Has no size limit, and holds one chunk of the file in memory at a time. */
+/** Has no size limit. */
 export async function* readBackupFile(
   file: ReadableFile,
   now: number,
 ): AsyncGenerator<PromptPage> {
-  const notBackupError = new UserFacingError(
-    'This file isn’t a Cuefolio backup. To add prompts from other files, use Import.',
-  );
-  const fileStart = await readFileStart(file);
-  if (!isJson(file, fileStart)) {
-    throw notBackupError;
+  const readBatches = await selectReader(file);
+  if (readBatches === readCsv) {
+    throw new UserFacingError(NOT_BACKUP_MESSAGE);
   }
-  for await (const { outline, rows, fraction } of readJson(file, fileStart)) {
-    if (!outline) {
-      throw notBackupError;
+  for await (const page of parseBatches(
+    readBatches(file),
+    { now, dateOrder: null },
+    0,
+  )) {
+    if (!page.outline) {
+      throw new UserFacingError(NOT_BACKUP_MESSAGE);
     }
-    const pages = splitIntoPages(rows, getTextLength);
-    // A backup without prompts still yields its outline.
-    for (const page of pages.length > 0 ? pages : [[]]) {
-      yield { ...parseRows(page, { now, dateOrder: null }), outline, fraction };
-    }
+    yield page;
   }
 }

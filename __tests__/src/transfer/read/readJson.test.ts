@@ -1,3 +1,4 @@
+import { CHUNK_BYTES } from '../../../../src/transfer/read/readText';
 import { parseFile, READ_TIME } from '../../../support/transfer';
 
 function parseJsonValue(value) {
@@ -145,4 +146,34 @@ test('shortening a title does not split an emoji', async () => {
   ]);
 
   expect(prompts[0].title).toBe('a'.repeat(199));
+});
+
+describe('an array that spans several chunks', () => {
+  const padding = 'é'.repeat(CHUNK_BYTES / 40);
+
+  test.each([
+    ['plain records', index => ({ body: `${index}${padding}` })],
+    [
+      'text that looks like records',
+      index => ({ body: `${index}},{"body":${padding}},{"body":` }),
+    ],
+    [
+      'nested records with the same keys',
+      index => ({
+        body: `${index}`,
+        related: [{ body: 'a' }, { body: padding }],
+      }),
+    ],
+  ])('yields every one of its %s', async (_case, createRecord) => {
+    const records = Array.from({ length: 70 }, (_, index) =>
+      createRecord(index),
+    );
+
+    const { prompts, errors } = await parseJsonValue([...records, {}]);
+
+    expect(prompts.map(({ body }) => body)).toEqual(
+      records.map(({ body }) => body),
+    );
+    expect(errors).toEqual([{ rowNumber: 71, reason: 'It has no text.' }]);
+  });
 });
