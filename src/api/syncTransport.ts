@@ -4,6 +4,7 @@ import {
   CONFLICT_STATUS,
   pullResponseSchema,
   pushResponseSchema,
+  RequestTooLargeError,
   UNAUTHORIZED_SOCKET_MESSAGE,
   UNKNOWN_STAMP_STATUS,
   UnknownStampError,
@@ -17,15 +18,6 @@ import type { BackendClient } from './backendClient';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 const PAYLOAD_TOO_LARGE_STATUS = 413;
-
-/** The server, or a proxy in front of it, refused a request for its size. */
-export class RequestTooLargeError extends Error {
-  override name = 'RequestTooLargeError';
-
-  constructor() {
-    super('The change is larger than the server accepts.');
-  }
-}
 
 export interface ChannelHandlers {
   onConnect(): void;

@@ -1,7 +1,11 @@
 // One sync: push until the queue is empty, then pull to the end and apply the result.
 import { keyBy } from 'es-toolkit';
-import { RequestTooLargeError, type SyncTransport } from '../api/syncTransport';
-import { UnknownStampError, type PushResponse } from '../core/sync/messages';
+import type { SyncTransport } from '../api/syncTransport';
+import {
+  RequestTooLargeError,
+  UnknownStampError,
+  type PushResponse,
+} from '../core/sync/messages';
 import {
   itemEnvelopeSchema,
   validateItems,
@@ -74,7 +78,7 @@ async function pushItems(
       ...item,
       errorMessage:
         errorsById[item.id]?.errorMessage ??
-        'The server did not answer this change.',
+        'The response has no outcome for this item.',
     }));
   await writeUnlessAborted(cycle, ['sync'], async tx => {
     await parkItems(tx, unappliedItems);

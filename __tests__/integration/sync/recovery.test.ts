@@ -1,4 +1,4 @@
-import { RequestTooLargeError } from '../../../src/api/syncTransport';
+import { RequestTooLargeError } from '../../../src/core/sync/messages';
 import { setPromptsFavorite } from '../../../src/db/bulkActions';
 import { getPrompt, getPrompts } from '../../../src/db/prompts';
 import { createPrompt, savePrompt } from '../../../src/db/savePrompt';
@@ -142,7 +142,7 @@ describe('an invalid item', () => {
       parkedItems: [
         {
           description: '“Title”',
-          reason: expect.stringContaining('payload.action'),
+          reason: 'The server doesn’t accept this change.',
         },
       ],
     });

@@ -4,6 +4,9 @@ import {
 } from '../../../src/core/limits';
 import { setPromptsFavorite } from '../../../src/db/bulkActions';
 import { getPrompt } from '../../../src/db/prompts';
+import { leaveAccount } from '../../../src/db/sync/syncState';
+import { getPromptSyncState } from '../../../src/db/sync/syncSummary';
+import { markMergeVersionsSeen } from '../../../src/db/versions';
 import {
   createSyncedPair,
   editPrompt,
@@ -24,6 +27,22 @@ test('in a conflict, the text that arrived first stays current and the other bec
       'merge: Tablet',
     ]);
   }
+});
+
+test('syncState follows a prompt through an edit, a conflict and its review', async () => {
+  const { phone, tablet, promptId } = await createSyncedPair();
+  await editPrompt(phone, promptId, { body: 'Phone' });
+  const states = [];
+  for (const performStep of [
+    () => editPrompt(tablet, promptId, { body: 'Tablet' }),
+    () => syncInOrder(phone, tablet),
+    () => markMergeVersionsSeen(tablet.db, promptId),
+    () => leaveAccount(tablet.db),
+  ]) {
+    await performStep();
+    states.push(await getPromptSyncState(tablet.db, promptId));
+  }
+  expect(states).toEqual(['pending', 'conflict', 'synced', 'local']);
 });
 
 test('a run of offline edits yields one merge version', async () => {

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { sql } from 'kysely';
+import Fastify from 'fastify';
 import { io } from 'socket.io-client';
+import { LOOPBACK_HOST } from '../../../dev/loopback';
 import { buildItem, buildSaveItem } from '../../../dev/sync/buildItems';
 import { insertTestSession } from '../../../dev/testAccounts';
 import { createSyncClient, openChannel } from '../../support/syncClient';
@@ -92,11 +93,17 @@ describe('an install token', () => {
 
 test('a socket is closed when its access token expires', async () => {
   const { session } = await createAccount();
-  await sql`update token_pairs set access_expires_at = now() + interval '3 seconds'`.execute(
-    server.db,
-  );
-  const { closed } = await openChannel(server.url, session);
+  const app = Fastify();
+  registerChangeChannel(app, {
+    authenticateSocket: async () => ({
+      accountId: session.account.id,
+      expiresAt: new Date(Date.now() + 50),
+    }),
+  });
+  const url = await app.listen({ host: LOOPBACK_HOST, port: 0 });
+  const { closed } = await openChannel(url, session);
   await expect(closed).resolves.toBeUndefined();
+  await app.close();
 });
 
 test('the app renews an expired access token to open its socket', async () => {

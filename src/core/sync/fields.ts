@@ -49,9 +49,7 @@ export const presetFieldsSchema = z.object({
 });
 export type PresetFields = z.infer<typeof presetFieldsSchema>;
 
-/** A prompt's text travels only in its versions. */
-export const promptFieldsSchema = z.object({
-  currentVersionId: idSchema,
+export const promptMetadataSchema = z.object({
   categoryId: idSchema.nullable(),
   isFavorite: z.boolean(),
   aiImproved: z.boolean(),
@@ -59,6 +57,12 @@ export const promptFieldsSchema = z.object({
   updatedAt: timestampSchema,
   deletedAt: timestampSchema.nullable(),
   lastUsedAt: timestampSchema.nullable(),
+});
+export const PROMPT_METADATA_FIELDS = Object.keys(promptMetadataSchema.shape);
+
+/** A prompt's text travels only in its versions. */
+export const promptFieldsSchema = promptMetadataSchema.extend({
+  currentVersionId: idSchema,
 });
 export type PromptFields = z.infer<typeof promptFieldsSchema>;
 

@@ -30,6 +30,18 @@ export class UnknownStampError extends Error {
   }
 }
 
+export const REQUEST_TOO_LARGE_MESSAGE =
+  'The request was refused with status 413.';
+
+/** The server, or a proxy in front of it, refused a request for its size. */
+export class RequestTooLargeError extends Error {
+  override name = 'RequestTooLargeError';
+
+  constructor() {
+    super(REQUEST_TOO_LARGE_MESSAGE);
+  }
+}
+
 const recordKeySchema = z.object({
   id: recordIdSchema,
   revision: revisionSchema,

@@ -7,7 +7,7 @@ import {
   linkIdSchema,
   parseLinkId,
   presetFieldsSchema,
-  promptFieldsSchema,
+  promptMetadataSchema,
   recordIdSchema,
   revisionSchema,
   SYNC_TABLES,
@@ -48,7 +48,7 @@ const versionShape = {
 const payloadSchema = z.discriminatedUnion('action', [
   z.object({
     action: z.literal('offerPrompt'),
-    prompt: promptFieldsSchema.omit({ currentVersionId: true }),
+    prompt: promptMetadataSchema,
     ...versionShape,
     heldVersionIds,
   }),
@@ -64,7 +64,7 @@ const payloadSchema = z.discriminatedUnion('action', [
   }),
   z.object({
     action: z.literal('updatePrompt'),
-    fields: promptFieldsSchema
+    fields: promptMetadataSchema
       .pick({
         categoryId: true,
         isFavorite: true,

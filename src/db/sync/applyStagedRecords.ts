@@ -2,7 +2,11 @@
 // prompts at a time, so memory does not grow with the size of the pull.
 import { sql, type RawBuilder } from 'kysely';
 import type { PromptText } from '../../core/records';
-import type { PromptFields, SyncTable } from '../../core/sync/fields';
+import {
+  PROMPT_METADATA_FIELDS,
+  type PromptFields,
+  type SyncTable,
+} from '../../core/sync/fields';
 import { takeBatch } from '../../core/sync/takeBatch';
 import type {
   ChangeTopic,
@@ -142,17 +146,9 @@ async function applyPrompts(tx: WriteTransaction): Promise<void> {
     tombstones.rows.map(row => row.recordId),
   );
 
-  const columns = [
-    'categoryId',
-    'isFavorite',
-    'aiImproved',
-    'createdAt',
-    'updatedAt',
-    'deletedAt',
-    'lastUsedAt',
-  ];
   await sql`
-    UPDATE prompts SET (revision, ${listColumns(columns)}) = (staged.revision, ${extractFields(columns)})
+    UPDATE prompts SET (revision, ${listColumns(PROMPT_METADATA_FIELDS)}) =
+      (staged.revision, ${extractFields(PROMPT_METADATA_FIELDS)})
     FROM ${selectLive('prompts')} AS staged
     WHERE prompts.id = staged.recordId AND currentVersionId = fields ->> 'currentVersionId'
   `.execute(tx.query);

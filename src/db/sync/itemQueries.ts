@@ -1,5 +1,6 @@
 // Builds queue items inside SQLite, so that queuing 50,000 prompts is one statement and loads no text.
 import { sql, type RawBuilder } from 'kysely';
+import { PROMPT_METADATA_FIELDS } from '../../core/sync/fields';
 import {
   ACTION_TARGETS,
   type ItemAction,
@@ -78,15 +79,7 @@ const VERSION_JSON = buildJsonRow('promptVersions', [
   'title',
   'body',
 ]);
-const PROMPT_JSON = buildJsonRow('prompts', [
-  'categoryId',
-  'isFavorite',
-  'aiImproved',
-  'createdAt',
-  'updatedAt',
-  'deletedAt',
-  'lastUsedAt',
-]);
+const PROMPT_JSON = buildJsonRow('prompts', PROMPT_METADATA_FIELDS);
 const TAG_JSON = buildJsonRow('tags', ['name', 'color']);
 
 export const HELD_VERSION_IDS = sql`json((

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { getDisplayTitle } from '../../core/promptSummary';
 import type { SyncState } from '../../core/records';
 import { parseLinkId, type SyncTable } from '../../core/sync/fields';
+import { REQUEST_TOO_LARGE_MESSAGE } from '../../core/sync/messages';
 import type { LibraryDatabase } from '../LibraryDatabase';
 
 const MAX_LISTED_PARKED_ITEMS = 50;
@@ -10,7 +11,6 @@ const MAX_LISTED_PARKED_ITEMS = 50;
 export interface ParkedItem {
   id: string;
   description: string;
-  /** The validator's message. */
   reason: string;
 }
 
@@ -60,7 +60,10 @@ async function listParkedItems(db: LibraryDatabase): Promise<ParkedItem[]> {
     rows.map(async row => ({
       id: row.id,
       description: await describeRecord(db, row.tableName, row.recordId),
-      reason: row.errorMessage,
+      reason:
+        row.errorMessage === REQUEST_TOO_LARGE_MESSAGE
+          ? 'This change is too large for the server.'
+          : 'The server doesn’t accept this change.',
     })),
   );
 }
