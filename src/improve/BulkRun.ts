@@ -12,6 +12,7 @@ import {
   needsRequest,
   type BulkStatus,
 } from './bulkStatus';
+import { acceptAttempt, restoreAttempts } from './decisions';
 import { ImproveSession } from './ImproveSession';
 import type { ImproveChoice, SessionDependencies } from './sessionState';
 
@@ -71,7 +72,7 @@ export class BulkRun {
         }
         // After Undo the suggestion is listed again, so it must survive closing the sheet.
         if (previousState.step === 'accepted' && state.step === 'review') {
-          session.restoreAttempts().catch(dependencies.onStorageError);
+          restoreAttempts(session).catch(dependencies.onStorageError);
         }
       });
     }
@@ -110,9 +111,9 @@ export class BulkRun {
     const results: UndoableResult[] = [];
     const { items } = this.store.getState();
     for (const { session } of items.filter(item => item.kind === 'ready')) {
-      const result = await session
-        .acceptAttempt()
-        .catch(this.dependencies.onStorageError);
+      const result = await acceptAttempt(session).catch(
+        this.dependencies.onStorageError,
+      );
       if (result) {
         results.push(result);
       }
@@ -120,9 +121,7 @@ export class BulkRun {
     return {
       changedCount: results.length,
       async undo() {
-        for (const result of results) {
-          await result.undo();
-        }
+        await Promise.all(results.map(result => result.undo()));
       },
     };
   }

@@ -1,22 +1,16 @@
-// The state machine of improving one prompt: Choose, Wait, Review, then Accept or Discard.
+// The state machine of improving one prompt: Choose, Wait and Review. It never changes the prompt.
 import { throttle } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { ImproveError } from '../ai/ImproveError';
 import { buildFixInstruction } from '../ai/variableCheck';
-import { throwIfInvalid } from '../core/normalizeText';
-import { UserFacingError } from '../core/UserFacingError';
 import {
-  deleteAttempts,
   listAttempts,
   saveAttempts,
   type ImproveAttempt,
 } from '../db/improveAttempts';
 import { getPrompt, type StoredPrompt } from '../db/prompts';
-import { acceptSuggestion } from '../db/savePrompt';
-import type { UndoableResult } from '../db/undo';
 import { joinPassages, type Passage } from '../text/passages';
 import type { ImproveResult } from './improveService';
-import { getAcceptError, PROMPT_DELETED_MESSAGE } from './reviewMessages';
 import {
   getSelectedAttempt,
   getSentOriginal,
@@ -32,7 +26,7 @@ const STREAM_UPDATE_INTERVAL_MS = 80;
 export class ImproveSession {
   readonly promptId: string;
   readonly store = createStore(() => INITIAL_SESSION_STATE);
-  private readonly dependencies: SessionDependencies;
+  readonly dependencies: SessionDependencies;
   private abortController = new AbortController();
 
   /** Starts in Review if attempts are waiting, otherwise in Choose. */
@@ -117,68 +111,18 @@ export class ImproveSession {
     });
   }
 
-  /**
-   * Resolves to null, with a `promptChanged` notice, if the prompt's body is not `expectedBody`.
-   * "Replace anyway" passes the body that the notice reported.
-   */
-  async acceptAttempt(
-    expectedBody: string = this.getAttempt().originalBody,
-  ): Promise<UndoableResult | null> {
-    const { db, flushEditor, onStorageError } = this.dependencies;
-    const attempt = this.getAttempt();
-    throwIfInvalid(getAcceptError(attempt));
-    await flushEditor();
-    const result = await acceptSuggestion(db, {
-      promptId: this.promptId,
-      body: attempt.reviewedText,
-      expectedBody,
-    });
-    if (!result) {
-      await this.reportChangedPrompt();
-      return null;
-    }
-    await deleteAttempts(db, this.promptId).catch(onStorageError);
-    this.showStep('accepted');
-    return {
-      ...result,
-      undo: () => result.undo().then(() => this.showStep('review')),
-    };
-  }
-
-  async discardAttempts(): Promise<UndoableResult> {
-    await deleteAttempts(this.dependencies.db, this.promptId);
-    this.showStep('discarded');
-    return {
-      changedCount: this.store.getState().attempts.length,
-      undo: () => this.restoreAttempts(),
-    };
-  }
-
-  /** Returns to Review after Accept or Discard. */
-  async restoreAttempts(): Promise<void> {
-    await saveAttempts(this.dependencies.db, this.store.getState().attempts);
-    this.showStep('review');
-  }
-
-  private getAttempt(): ImproveAttempt {
+  getAttempt(): ImproveAttempt {
     return getSelectedAttempt(this.store.getState());
   }
 
   /** Unsaved typing becomes a version first. */
-  private async reloadPrompt(): Promise<StoredPrompt | null> {
+  async reloadPrompt(): Promise<StoredPrompt | null> {
     await this.dependencies.flushEditor();
     const prompt = await getPrompt(this.dependencies.db, this.promptId);
     if (prompt) {
       this.store.setState({ prompt });
     }
     return prompt;
-  }
-
-  private async reportChangedPrompt(): Promise<void> {
-    if (!(await this.reloadPrompt())) {
-      throw new UserFacingError(PROMPT_DELETED_MESSAGE);
-    }
-    this.store.setState({ notice: { kind: 'promptChanged' } });
   }
 
   private async sendRequest(request: SessionRequest): Promise<void> {

@@ -46,6 +46,18 @@ export function formatKeptVariables(check: VariableCheck): string | null {
   return `${count > 1 ? 'All ' : ''}${formatCount(count, 'variable')} kept`;
 }
 
+/** Where a change applies in the original. */
+export function formatChangePosition({ lineNumber, before }: Passage): string {
+  if (before.length === 0) {
+    return lineNumber === 1
+      ? 'At the start'
+      : `After line ${formatNumber(lineNumber - 1)}`;
+  }
+  return before.length === 1
+    ? `Line ${formatNumber(lineNumber)}`
+    : `Lines ${formatNumber(lineNumber)}–${formatNumber(lineNumber + before.length - 1)}`;
+}
+
 /** "removes {{tone}}" if dropping `passage` would resolve part of `check`'s warning, else null. */
 export function formatChangeWarning(
   passage: Passage,

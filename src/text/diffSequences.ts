@@ -15,14 +15,18 @@ interface DiffOptions<Item> {
   comparator?(before: Item, after: Item): boolean;
 }
 
+/** Inputs with at most this many item pairs ignore the deadline, so a busy device gives the same diff. */
+const MAX_UNTIMED_PAIR_COUNT = 2_500;
+
 /** The hunks' `before` items concatenate to `before`, and their `after` items to `after`. */
 export function diffSequences<Item>(
   before: Item[],
   after: Item[],
   { deadline, comparator }: DiffOptions<Item>,
 ): Hunk<Item>[] {
+  const isSmall = before.length * after.length <= MAX_UNTIMED_PAIR_COUNT;
   const changes = diffArrays(before, after, {
-    timeout: deadline - Date.now(),
+    timeout: isSmall ? Infinity : deadline - Date.now(),
     comparator,
   });
   if (!changes) {

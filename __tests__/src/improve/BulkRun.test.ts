@@ -2,6 +2,7 @@ import { getPrompts } from '../../../src/db/prompts';
 import { createPrompt } from '../../../src/db/savePrompt';
 import { BulkRun } from '../../../src/improve/BulkRun';
 import { formatBulkPlan } from '../../../src/improve/bulkStatus';
+import { discardAttempts } from '../../../src/improve/decisions';
 import {
   createImproveFixture,
   editPromptBody,
@@ -132,7 +133,7 @@ describe('after the replies', () => {
 
   test('Skip passes over finished prompts and ends at the list', async () => {
     const [first, second, third] = getItems().map(item => item.session);
-    await second.discardAttempts();
+    await discardAttempts(second);
     run.openSession(first);
     run.openNextReviewable();
     expect(run.store.getState().activeSession).toBe(third);

@@ -2,6 +2,7 @@ import { listAttempts } from '../../../src/db/improveAttempts';
 import { getPrompt } from '../../../src/db/prompts';
 import { createPrompt } from '../../../src/db/savePrompt';
 import { deletePromptsForever, trashPrompts } from '../../../src/db/trash';
+import { acceptAttempt, discardAttempts } from '../../../src/improve/decisions';
 import { ImproveSession } from '../../../src/improve/ImproveSession';
 import { splitIntoPassages } from '../../../src/text/passages';
 import {
@@ -181,8 +182,8 @@ describe('stored attempts', () => {
   });
 
   test.each([
-    ['Accept', () => session.acceptAttempt()],
-    ['Discard', () => session.discardAttempts()],
+    ['Accept', () => acceptAttempt(session)],
+    ['Discard', () => discardAttempts(session)],
     ['Delete forever', deletePrompt],
   ])('%s deletes them', async (_name, performAction) => {
     await performAction();
@@ -190,7 +191,7 @@ describe('stored attempts', () => {
   });
 
   test('undoing Discard restores them', async () => {
-    await (await session.discardAttempts()).undo();
+    await (await discardAttempts(session)).undo();
     expect(await listAttempts(db, promptId)).toMatchObject([
       { suggestion: SUGGESTION },
     ]);
@@ -208,7 +209,7 @@ describe('Accept', () => {
   beforeEach(() => receiveSuggestion());
 
   test('writes one ai version and sets the flag', async () => {
-    await session.acceptAttempt();
+    await acceptAttempt(session);
     expect(await getPrompt(db, promptId)).toMatchObject({
       body: SUGGESTION,
       aiImproved: true,
@@ -217,7 +218,7 @@ describe('Accept', () => {
   });
 
   test('is undone by a restore version and the earlier flag', async () => {
-    await (await session.acceptAttempt()).undo();
+    await (await acceptAttempt(session)).undo();
     expect(await getPrompt(db, promptId)).toMatchObject({
       body: ORIGINAL,
       aiImproved: false,
@@ -229,17 +230,24 @@ describe('Accept', () => {
     ]);
   });
 
+  test('is not undone over a later edit', async () => {
+    const result = await acceptAttempt(session);
+    await editPromptBody(db, promptId, 'Newer');
+    await expect(result.undo()).rejects.toThrow('has changed since');
+    expect(await getBody()).toBe('Newer');
+  });
+
   test('saves the selected attempt', async () => {
     await receiveSuggestion('Second');
     session.selectAttempt(0);
-    await session.acceptAttempt();
+    await acceptAttempt(session);
     expect(await getBody()).toBe(SUGGESTION);
   });
 
   test('omits dropped changes', async () => {
     const passages = splitIntoPassages(ORIGINAL, SUGGESTION);
     session.dropChanges(passages, [passages[1].id]);
-    await session.acceptAttempt();
+    await acceptAttempt(session);
     expect(await getBody()).toBe('Write a letter to {{who}}.\nKeep it short.');
   });
 
@@ -248,7 +256,7 @@ describe('Accept', () => {
     [ORIGINAL, 'Same as the original'],
   ])('refuses the text %j', async (text, message) => {
     session.editSuggestion(text);
-    await expect(session.acceptAttempt()).rejects.toThrow(message);
+    await expect(acceptAttempt(session)).rejects.toThrow(message);
     expect(await listVersionSources(db, promptId)).toEqual(['edit']);
   });
 
@@ -256,15 +264,15 @@ describe('Accept', () => {
     dependencies.flushEditor.mockImplementationOnce(() =>
       editPromptBody(db, promptId, 'Newer'),
     );
-    expect(await session.acceptAttempt()).toBeNull();
+    expect(await acceptAttempt(session)).toBeNull();
     expect(getState().notice).toEqual({ kind: 'promptChanged' });
     expect(await getBody()).toBe('Newer');
   });
 
   test('replaces newer text once it has been reported', async () => {
     await editPromptBody(db, promptId, 'Newer');
-    await session.acceptAttempt();
-    await session.acceptAttempt(getState().prompt.body);
+    await acceptAttempt(session);
+    await acceptAttempt(session, getState().prompt.body);
     expect(await getBody()).toBe(SUGGESTION);
     expect(await listVersionSources(db, promptId)).toEqual([
       'ai',
@@ -275,7 +283,7 @@ describe('Accept', () => {
 
   test('reports a deleted prompt', async () => {
     await deletePrompt();
-    await expect(session.acceptAttempt()).rejects.toThrow(
+    await expect(acceptAttempt(session)).rejects.toThrow(
       'This prompt was deleted',
     );
   });

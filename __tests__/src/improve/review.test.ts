@@ -6,6 +6,7 @@ import { createPrompt } from '../../../src/db/savePrompt';
 import { createChangeRows } from '../../../src/improve/changeRows';
 import {
   formatBlankChange,
+  formatChangePosition,
   formatChangeWarning,
   formatKeptVariables,
   formatVariableWarning,
@@ -42,6 +43,18 @@ test.each([
 ])('describes replacing the lines %j with %j', (before, after, expected) => {
   expect(formatBlankChange({ before, after })).toBe(expected);
 });
+
+test.each([
+  [1, [], 'At the start'],
+  [4, [], 'After line 3'],
+  [4, ['a'], 'Line 4'],
+  [4, ['a', 'b'], 'Lines 4–5'],
+])(
+  'locates a change at line %i that replaces %j',
+  (lineNumber, before, expected) => {
+    expect(formatChangePosition({ lineNumber, before })).toBe(expected);
+  },
+);
 
 test('a long change is divided into short rows that hold all of its text', () => {
   const text = 'word '.repeat(6_400);

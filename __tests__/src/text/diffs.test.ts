@@ -84,11 +84,18 @@ describe('diffWords', () => {
     );
   });
 
-  test('an expired deadline gives a whole replacement', () => {
-    expect(diffWords('a b c', 'c b a', 0).map(formatSegment)).toEqual([
-      '[-a b c]',
-      '[+c b a]',
+  test('an expired deadline turns long texts into a whole replacement', () => {
+    const [before, after] = ['a b '.repeat(50), 'b a '.repeat(50)];
+    expect(diffWords(before, after, 0)).toEqual([
+      { kind: 'removed', text: before },
+      { kind: 'added', text: after },
     ]);
+  });
+
+  test('an expired deadline does not affect short texts', () => {
+    expect(diffWords('a b c', 'c b a', 0)).toEqual(
+      diffWords('a b c', 'c b a', Infinity),
+    );
   });
 });
 

@@ -29,8 +29,6 @@ function expectBothTextsReproduced(before, after) {
   expect(joinPassages(passages, changeIds)).toBe(before);
 }
 
-// A stopped clock keeps the timeout from affecting results on a busy machine.
-beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(0));
 afterEach(() => jest.restoreAllMocks());
 
 test('keeping every change gives the suggestion, and keeping none gives the original', () => {
@@ -48,8 +46,8 @@ test('both texts are still reproduced when the alignment times out', () => {
       fc.integer({ min: 1, max: 100 }),
       (before, after, tickMs) => {
         let now = 0;
-        Date.now.mockImplementation(() => (now += tickMs));
-        expectBothTextsReproduced(before, after);
+        jest.spyOn(Date, 'now').mockImplementation(() => (now += tickMs));
+        expectBothTextsReproduced(before.repeat(20), after.repeat(20));
       },
     ),
   );

@@ -55,9 +55,9 @@ export function HistoryScreen({
       return (
         <EmptyState
           icon="time-outline"
-          message="No versions yet — each edit you make is kept here"
+          message="This prompt and its versions were deleted"
         >
-          <Button label="Start writing" onPress={navigation.goBack} />
+          <Button label="Back to library" onPress={navigation.popToTop} />
         </EmptyState>
       );
     }

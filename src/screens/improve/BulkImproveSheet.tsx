@@ -77,7 +77,10 @@ function BulkRunContent({
   if (step === 'progress') {
     return (
       <View style={styles.fill}>
-        <View aria-hidden={activeSession !== null} style={styles.fill}>
+        <View
+          aria-hidden={activeSession !== null}
+          style={[styles.fill, activeSession && styles.hidden]}
+        >
           <BulkProgressStep
             run={run}
             onRetry={sendRequests}
@@ -116,4 +119,7 @@ function BulkRunContent({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

@@ -17,6 +17,7 @@ import {
 } from '../../improve/bulkStatus';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
 import { BulkItemRow } from './BulkItemRow';
+import { TapGuard } from './TapGuard';
 
 interface BulkProgressStepProps {
   run: BulkRun;
@@ -30,7 +31,7 @@ export function BulkProgressStep({
   onRetry,
   onClose,
 }: BulkProgressStepProps): ReactElement {
-  const items = useStore(run.store, state => state.items);
+  const { items, activeSession } = useStore(run.store);
   const performUndoableAction = useUndoableAction();
   const acceptAll = useAsyncAction(() =>
     performUndoableAction({
@@ -41,6 +42,7 @@ export function BulkProgressStep({
   );
   const remainingCount = items.filter(isInProgress).length;
   const isRunning = remainingCount > 0;
+  const canAccept = items.some(item => item.kind === 'ready');
   const canRetry = !isRunning && items.some(needsRequest);
 
   return (
@@ -59,7 +61,7 @@ export function BulkProgressStep({
         )
       }
       footer={
-        <>
+        <TapGuard key={`${isRunning}:${activeSession === null}`}>
           {isRunning && (
             <Button
               label="Stop"
@@ -76,17 +78,17 @@ export function BulkProgressStep({
               onPress={onRetry}
             />
           )}
-          {isRunning || items.some(item => item.kind === 'ready') ? (
+          {isRunning || canAccept ? (
             <Button
               label="Accept all without warnings"
-              isDisabled={!items.some(item => item.kind === 'ready')}
+              isDisabled={!canAccept}
               isBusy={acceptAll.isPending}
               onPress={acceptAll.run}
             />
           ) : (
             <Button label="Done" onPress={onClose} />
           )}
-        </>
+        </TapGuard>
       }
     >
       {isRunning && (

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Button } from '../../components/Button';
+import { StyleSheet, View } from 'react-native';
 import { SheetContext } from '../../components/SheetContext';
-import { createStylesHook } from '../../context/ThemeContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { BulkRun } from '../../improve/BulkRun';
 import type { ImproveSession } from '../../improve/ImproveSession';
@@ -21,7 +19,6 @@ export function BulkReviewStep({
   session,
   form,
 }: BulkReviewStepProps): ReactElement {
-  const styles = useStyles();
   const { items } = run.store.getState();
   const position = items.findIndex(item => item.session === session) + 1;
   const returnToList = (): void => run.openSession(null);
@@ -30,26 +27,15 @@ export function BulkReviewStep({
 
   return (
     <SheetContext value={{ onClose: returnToList, isModal: true }}>
-      <View style={styles.cover}>
+      <View style={StyleSheet.absoluteFill}>
         <SessionContent
           title={`${position} of ${items.length}`}
           session={session}
           form={form}
-          reviewAction={
-            <Button
-              label="Skip"
-              variant="muted"
-              size="small"
-              onPress={openNext}
-            />
-          }
+          onSkip={openNext}
           onFinish={openNext}
         />
       </View>
     </SheetContext>
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  cover: { position: 'absolute', inset: 0, backgroundColor: colors.surface },
-}));

@@ -6,10 +6,10 @@ import { CardSlice } from '../../components/CardSlice';
 import { Toggle } from '../../components/Toggle';
 import { VariableSpans } from '../../components/VariableSpans';
 import { createStylesHook } from '../../context/ThemeContext';
-import { formatNumber } from '../../core/formatCount';
 import type { ChangeRow } from '../../improve/changeRows';
 import {
   formatBlankChange,
+  formatChangePosition,
   formatChangeWarning,
 } from '../../improve/reviewMessages';
 import { formatSpokenSegment } from '../../text/diffSegment';
@@ -49,7 +49,7 @@ export function ChangeCard({
             color="mutedText"
             style={styles.caption}
           >
-            Line {formatNumber(passage.lineNumber)}
+            {formatChangePosition(passage)}
             {!isKept && ' · original stays'}
             {warning && <Text style={styles.warning}> · {warning}</Text>}
           </AppText>

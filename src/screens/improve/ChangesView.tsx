@@ -40,7 +40,9 @@ export function ChangesView({
     return <EmptyState icon="git-compare-outline" message="No changes" />;
   }
 
-  const keptCount = changes.length - droppedChangeIds.length;
+  const keptCount = changes.filter(
+    ({ id }) => !droppedChangeIds.includes(id),
+  ).length;
   const isAllKept = droppedChangeIds.length === 0;
   return (
     <FlashList

@@ -17,6 +17,7 @@ import { TextField } from '../../components/TextField';
 import { useImproveRecipient } from '../../hooks/useImproveRecipient';
 import { getInstructionError } from '../../improve/reviewMessages';
 import { SPACING } from '../../theme/layout';
+import { TapGuard } from './TapGuard';
 import type { ChoiceForm } from './useChoiceForm';
 
 interface ChooseStepProps {
@@ -153,7 +154,7 @@ function SubmitControls({
 }: Pick<ChooseStepProps, 'form' | 'onSubmit'>): ReactElement {
   const recipient = useImproveRecipient(choice.providerKind);
   return (
-    <>
+    <TapGuard>
       <View style={styles.recipient}>
         <Icon name="information-circle-outline" size={16} color="mutedText" />
         <AppText
@@ -175,7 +176,7 @@ function SubmitControls({
           onSubmit();
         }}
       />
-    </>
+    </TapGuard>
   );
 }
 

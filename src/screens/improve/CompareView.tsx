@@ -105,7 +105,7 @@ function CompareRow({ cells }: { cells: Cell[] }): ReactElement {
           {text === null ? (
             <SideHeading side={side} />
           ) : (
-            <View testID={`${side}-text`} style={styles.text}>
+            <View style={styles.text}>
               <MarkdownText text={text} />
             </View>
           )}

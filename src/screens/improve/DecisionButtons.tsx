@@ -4,6 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../core/formatCount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUndoableAction } from '../../hooks/useUndoableAction';
+import { acceptAttempt, discardAttempts } from '../../improve/decisions';
 import type { ImproveSession } from '../../improve/ImproveSession';
 import { getAcceptError } from '../../improve/reviewMessages';
 import { getSelectedAttempt } from '../../improve/sessionState';
@@ -28,7 +29,7 @@ export function DecisionButtons({
   const state = useStore(session.store);
 
   const accept = useAsyncAction(async (expectedBody?: string) => {
-    const result = await session.acceptAttempt(expectedBody);
+    const result = await acceptAttempt(session, expectedBody);
     if (result) {
       haptics.playFeedback('success');
       await performUndoableAction({
@@ -43,7 +44,7 @@ export function DecisionButtons({
   const discard = useAsyncAction(async () => {
     const isDiscarded = await performUndoableAction({
       name: 'discard',
-      perform: () => session.discardAttempts(),
+      perform: () => discardAttempts(session),
       getMessage: count => `Discarded ${formatCount(count, 'suggestion')}`,
     });
     if (isDiscarded) {

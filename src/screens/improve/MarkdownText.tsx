@@ -16,6 +16,8 @@ export const MarkdownText = memo(({ text }: { text: string }): ReactElement => {
           <VariableSpans text={span.text} />
         </Text>
       ))}
+      {/* An empty last line has no height. */}
+      {text.endsWith('\n') && ' '}
     </AppText>
   );
 });

@@ -1,14 +1,17 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { PROVIDER_NAMES } from '../../ai/providerMetadata';
 import { checkVariables } from '../../ai/variableCheck';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SheetContent } from '../../components/SheetContent';
 import { TextField } from '../../components/TextField';
+import { getDisplayTitle } from '../../core/promptSummary';
 import type { ProviderKind } from '../../core/records';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ImproveSession } from '../../improve/ImproveSession';
 import { getSelectedAttempt } from '../../improve/sessionState';
 import { SPACING } from '../../theme/layout';
@@ -31,29 +34,32 @@ type ReviewView = (typeof VIEW_OPTIONS)[number]['value'];
 
 interface ReviewStepProps {
   title: string;
-  action?: ReactNode;
   session: ImproveSession;
   onImproveAgain(providerKind: ProviderKind): void;
+  /** Present in a bulk run, where Review also names the prompt. */
+  onSkip?(): void;
   onFinish(): void;
 }
 
 export function ReviewStep({
   title,
-  action,
   session,
   onImproveAgain,
+  onSkip,
   onFinish,
 }: ReviewStepProps): ReactElement {
   const attempt = useStore(session.store, getSelectedAttempt);
+  const promptTitle = useStore(session.store, state => state.prompt.title);
   const [view, setView] = useState<ReviewView>('compare');
   const [isSuggestionFocused, setIsSuggestionFocused] = useState(false);
   // A small phone has about 240 points above the keyboard, so only the focused field's controls stay.
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const { originalBody, reviewedText, providerKind, model } = attempt;
   const variableCheck = checkVariables(originalBody, reviewedText);
+  useAnnouncement('Suggestion ready');
 
   const footer =
-    isKeyboardVisible && isSuggestionFocused ? (
+    isKeyboardVisible && view === 'edit' && isSuggestionFocused ? (
       <Button label="Done" size="small" onPress={Keyboard.dismiss} />
     ) : (
       <>
@@ -76,7 +82,14 @@ export function ReviewStep({
       subtitle={`${PROVIDER_NAMES[providerKind]} · ${model}`}
       action={
         <>
-          {action}
+          {onSkip && (
+            <Button
+              label="Skip"
+              variant="muted"
+              size="small"
+              onPress={onSkip}
+            />
+          )}
           <SuggestionMenu
             attempt={attempt}
             onTryAgain={() => session.showStep('choose')}
@@ -92,6 +105,15 @@ export function ReviewStep({
         contentContainerStyle={styles.body}
       >
         <View style={styles.controls}>
+          {onSkip && (
+            <AppText
+              variant="rowTitle"
+              numberOfLines={1}
+              style={styles.promptTitle}
+            >
+              {getDisplayTitle(promptTitle)}
+            </AppText>
+          )}
           <ReviewSummary
             key={attempt.id}
             attempt={attempt}
@@ -156,6 +178,7 @@ export function ReviewStep({
 const styles = StyleSheet.create({
   body: { flexGrow: 1, paddingHorizontal: SPACING.lg },
   controls: { gap: SPACING.md },
+  promptTitle: { paddingHorizontal: SPACING.xs, marginBottom: -SPACING.sm },
   view: { flexGrow: 1, minHeight: 140 },
   spaced: { marginTop: SPACING.md },
   compact: { minHeight: 72 },

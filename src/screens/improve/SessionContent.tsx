@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import type { ImproveSession } from '../../improve/ImproveSession';
@@ -14,8 +14,8 @@ interface SessionContentProps {
   title: string;
   session: ImproveSession;
   form: ChoiceForm;
-  /** An extra header button for Review. */
-  reviewAction?: ReactNode;
+  /** Present in a bulk run. */
+  onSkip?(): void;
   /** Called after Accept or Discard. */
   onFinish(): void;
 }
@@ -25,7 +25,7 @@ export function SessionContent({
   title,
   session,
   form,
-  reviewAction,
+  onSkip,
   onFinish,
 }: SessionContentProps): ReactElement {
   const state = useStore(session.store);
@@ -60,7 +60,7 @@ export function SessionContent({
     <ReviewStep
       key={session.promptId}
       title={title}
-      action={reviewAction}
+      onSkip={onSkip}
       session={session}
       onImproveAgain={providerKind =>
         session.improvePrompt({ ...form.choice, providerKind })

@@ -5,6 +5,7 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/layout';
 
 const GUARD_DURATION_MS = 300;
 
@@ -20,7 +21,7 @@ export function TapGuard({ children }: PropsWithChildren): ReactElement {
   }, []);
 
   return (
-    <View>
+    <View style={styles.buttons}>
       {children}
       {isActive && (
         <View
@@ -32,3 +33,5 @@ export function TapGuard({ children }: PropsWithChildren): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { gap: SPACING.sm } });
