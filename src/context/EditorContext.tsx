@@ -101,6 +101,9 @@ export function useActivePromptId(): string | null {
 
 /** Await the returned function before reading or deleting a prompt that may have unsaved text. */
 export function useFlushEditor(): () => Promise<void> {
-  const { session } = useEditor();
-  return useCallback(() => session.saveAll(), [session]);
+  const { session, bridge } = useEditor();
+  return useCallback(async () => {
+    await bridge.flushPage();
+    await session.saveAll();
+  }, [session, bridge]);
 }

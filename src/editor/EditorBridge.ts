@@ -14,11 +14,14 @@ import type {
   SearchQuery,
 } from './messages';
 
+const FLUSH_TIMEOUT_MS = 1_000;
+
 export class EditorBridge {
   /** Null until the page displays a prompt. */
   readonly statusStore = createStore<PageStatus | null>(() => null);
   private page: WebViewHandle | null = null;
   private isPageReady = false;
+  private flushCallbacks: (() => void)[] = [];
   private readonly replicator: DocumentReplicator;
   /** The latest message of each type that a new page also needs. */
   private readonly setupMessages = new Map<string, AppMessage>();
@@ -47,12 +50,25 @@ export class EditorBridge {
     switch (message.type) {
       case 'ready':
         return this.initializePage();
+      case 'flushed':
+        return this.flushCallbacks.shift()?.();
       case 'status':
         return this.statusStore.setState(message.status);
       case 'event':
         return onEvent(message.event);
       default:
         return this.replicator.handleMessage(message);
+    }
+  }
+
+  /** Resolves once every edit made so far has arrived, or after a timeout if the page is unresponsive. */
+  async flushPage(): Promise<void> {
+    if (this.isPageReady) {
+      await new Promise<void>(resolve => {
+        this.flushCallbacks.push(resolve);
+        this.postMessage({ type: 'flush' });
+        setTimeout(resolve, FLUSH_TIMEOUT_MS);
+      });
     }
   }
 
@@ -97,6 +113,7 @@ export class EditorBridge {
 
   private initializePage(): void {
     this.isPageReady = true;
+    this.flushCallbacks = [];
     this.setupMessages.forEach(message => this.postMessage(message));
     this.replicator.initializePage();
   }

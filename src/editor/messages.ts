@@ -57,6 +57,8 @@ export type AppMessage =
   | { type: 'setAppearance'; appearance: EditorAppearance }
   | { type: 'showDocument'; document: PageDocument }
   | { type: 'closeDocument'; promptId: string }
+  /** The page sends what it has delayed, then `flushed`. */
+  | { type: 'flush' }
   | { type: 'setFocus'; isFocused: boolean }
   | { type: 'runCommand'; command: EditorCommand }
   | { type: 'setSearchQuery'; query: SearchQuery }
@@ -65,6 +67,7 @@ export type AppMessage =
 
 export type PageMessage =
   | { type: 'ready' }
+  | { type: 'flushed' }
   /** The user's edit. `sequence` counts the edits of one prompt, from 1. */
   | { type: 'edit'; promptId: string; sequence: number; changes: TextChange[] }
   /** The page's text after a `showDocument` that differed from it. */

@@ -122,3 +122,18 @@ test('a page that replaces a killed one receives the unsaved text and the last s
     snapshot: { body: 'one two!', stateJson: '{}' },
   });
 });
+
+test.each([
+  ['the page answers', () => receiveMessage({ type: 'flushed' })],
+  ['the timeout passes', () => jest.advanceTimersByTime(1_000)],
+])('a flush waits until %s', async (_name, endWait) => {
+  loadPage();
+  const onFlushed = jest.fn();
+  bridge.flushPage().then(onFlushed);
+  await flushPromises();
+  expect(onFlushed).not.toHaveBeenCalled();
+
+  endWait();
+  await flushPromises();
+  expect(onFlushed).toHaveBeenCalled();
+});

@@ -61,7 +61,6 @@ export class DocumentView {
       dispatchTransactions: transactions =>
         this.applyTransactions(transactions),
     });
-    this.view.contentDOM.addEventListener('blur', this.scheduleSnapshot.flush);
   }
 
   showDocument(pageDocument: PageDocument): void {
@@ -81,9 +80,13 @@ export class DocumentView {
     this.documents.delete(promptId);
   }
 
+  flushSnapshot(): void {
+    this.scheduleSnapshot.flush();
+  }
+
   private activateDocument(document: OpenDocument): void {
     const { query } = this.view.state.field(searchField);
-    this.scheduleSnapshot.flush();
+    this.flushSnapshot();
     if (this.activeDocument) {
       this.activeDocument.scrollPosition = this.view.scrollSnapshot();
     }

@@ -32,6 +32,9 @@ function handleMessage(message: AppMessage): void {
       return documentView.showDocument(message.document);
     case 'closeDocument':
       return documentView.closeDocument(message.promptId);
+    case 'flush':
+      documentView.flushSnapshot();
+      return postToApp({ type: 'flushed' });
     case 'setFocus':
       return message.isFocused ? view.focus() : view.contentDOM.blur();
     case 'runCommand':

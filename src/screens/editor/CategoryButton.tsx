@@ -24,9 +24,8 @@ export function CategoryButton({
   if (!fields) {
     return null;
   }
-  const path = tree.nodesById.get(fields.categoryId ?? '')?.path ?? [
-    'Uncategorized',
-  ];
+  const category = tree.nodesById.get(fields.categoryId ?? '');
+  const path = category?.path ?? ['Uncategorized'];
 
   return (
     <HighlightPressable
@@ -46,7 +45,12 @@ export function CategoryButton({
         </AppText>
       )}
       <View style={styles.nameRow}>
-        <AppText variant="rowTitle" numberOfLines={1} style={styles.name}>
+        <AppText
+          variant={category ? 'rowTitle' : 'label'}
+          color={category ? 'text' : 'mutedText'}
+          numberOfLines={1}
+          style={styles.name}
+        >
           {path.at(-1)}
         </AppText>
         {!isReadOnly && (

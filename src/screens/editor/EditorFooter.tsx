@@ -5,7 +5,9 @@ import { Icon } from '../../components/Icon';
 import { useDocumentValue } from '../../context/EditorContext';
 import { useSyncStatus } from '../../context/SyncContext';
 import { formatCount } from '../../core/formatCount';
+import { getPromptSyncState } from '../../db/sync/syncSummary';
 import { getSaveState } from '../../editor/editorDocument';
+import { useLibraryQuery } from '../../hooks/useLibraryQuery';
 import { useTextCounts } from '../../hooks/useTextCounts';
 import { SPACING } from '../../theme/layout';
 
@@ -49,18 +51,29 @@ function TextCountsLabel({ promptId }: { promptId: string }): ReactElement {
   );
 }
 
+function useIsQueuedOffline(promptId: string): boolean {
+  const isOffline = useSyncStatus().state === 'offline';
+  const { data: syncState } = useLibraryQuery(
+    ['prompts', 'sync'],
+    ['promptSyncState', promptId, isOffline],
+    db => getPromptSyncState(db, promptId),
+    { enabled: isOffline },
+  );
+  return syncState === 'pending';
+}
+
 function SaveStateLabel({
   promptId,
 }: {
   promptId: string;
 }): ReactElement | null {
   const saveState = useDocumentValue(promptId, getSaveState);
-  const isOffline = useSyncStatus().state === 'offline';
+  const isQueued = useIsQueuedOffline(promptId);
   if (!saveState) {
     return null;
   }
   const { text, icon, color } =
-    SAVE_LABELS[saveState === 'saved' && isOffline ? 'queued' : saveState];
+    SAVE_LABELS[saveState === 'saved' && isQueued ? 'queued' : saveState];
   return (
     <View
       role={saveState === 'failed' ? 'alert' : undefined}

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { RoundButton, RoundMenuButton } from '../../components/RoundButton';
 import { HeaderRow } from '../../components/ScreenHeader';
+import { useEditor } from '../../context/EditorContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { HEADER_BUTTON_SIZE } from '../../theme/layout';
 import { CategoryButton } from './CategoryButton';
@@ -21,6 +23,12 @@ export function EditorHeader({
   const navigation = useNavigation();
   const { isNarrow, hasEditorColumn } = useWindowLayout();
   const { menuItems, openImprove } = usePromptMenu(promptId, isInTrash);
+  const { bridge } = useEditor();
+  const returnToLibrary = useAsyncAction(async () => {
+    // Leaving destroys the page, along with any message that has not arrived.
+    await bridge.flushPage();
+    navigation.dispatch(StackActions.popTo('Library'));
+  });
   const improveProps = {
     label: 'Improve',
     icon: 'sparkles-outline',
@@ -34,7 +42,7 @@ export function EditorHeader({
         <RoundButton
           label="Back"
           icon="chevron-back"
-          onPress={() => navigation.dispatch(StackActions.popTo('Library'))}
+          onPress={returnToLibrary.run}
         />
       )}
       <View style={styles.category}>

@@ -15,6 +15,7 @@ import { formatNumber } from '../../core/formatCount';
 import { getActiveDocument } from '../../editor/editorStore';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { SPACING } from '../../theme/layout';
+import { useColumnOffset } from './useColumnOffset';
 
 export const FIND_SHEET_HEIGHT = 184;
 
@@ -28,8 +29,15 @@ const LITERAL_INPUT_PROPS = {
 } as const;
 
 export function FindSheet(props: SheetVisibilityProps): ReactElement {
+  const { hasEditorColumn } = useWindowLayout();
+  const columnOffset = useColumnOffset();
   return (
-    <Sheet {...props} height={FIND_SHEET_HEIGHT} isModal={false}>
+    <Sheet
+      {...props}
+      leftOffset={hasEditorColumn ? columnOffset : undefined}
+      height={FIND_SHEET_HEIGHT}
+      isModal={false}
+    >
       <FindForm />
     </Sheet>
   );

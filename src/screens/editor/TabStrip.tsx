@@ -10,8 +10,8 @@ import {
   useEditorState,
 } from '../../context/EditorContext';
 import { createStylesHook } from '../../context/ThemeContext';
-import { useToast } from '../../context/ToastContext';
 import { getDisplayTitle } from '../../core/promptSummary';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
 
 /** How much of the previous tab stays visible beside the active one. */
@@ -67,8 +67,11 @@ interface TabProps {
 
 function Tab({ promptId, isActive, onWidthChange }: TabProps): ReactElement {
   const styles = useStyles();
-  const { session } = useEditor();
-  const { showError } = useToast();
+  const { session, bridge } = useEditor();
+  const close = useAsyncAction(async () => {
+    await bridge.flushPage();
+    await session.closeTab(promptId);
+  });
   const title = useDocumentValue(promptId, document => document.text.title);
 
   return (
@@ -98,7 +101,7 @@ function Tab({ promptId, isActive, onWidthChange }: TabProps): ReactElement {
         label="Close tab"
         icon="close"
         iconSize={16}
-        onPress={() => session.closeTab(promptId).catch(showError)}
+        onPress={close.run}
       />
     </View>
   );

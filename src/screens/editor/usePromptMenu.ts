@@ -1,5 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useDocumentValue, useEditor } from '../../context/EditorContext';
+import {
+  useDocumentValue,
+  useEditor,
+  useFlushEditor,
+} from '../../context/EditorContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { createPromptLink } from '../../core/promptLink';
@@ -25,6 +29,7 @@ export function usePromptMenu(
   const { clipboard } = useServices();
   const { session, sheetStore } = useEditor();
   const { showToast } = useToast();
+  const flushEditor = useFlushEditor();
   const copyPrompt = useCopyPrompt();
   const trashPrompts = useTrashPrompts();
   const isFavorite = usePromptFields(promptId)?.isFavorite ?? false;
@@ -32,14 +37,14 @@ export function usePromptMenu(
   // These actions read the prompt from the library, which must have the editor's text first.
   const { run: runAfterSave } = useAsyncAction(
     async (action: () => unknown) => {
-      await session.saveAll();
+      await flushEditor();
       await action();
     },
   );
 
   function openImprove(): void {
     runAfterSave(() => {
-      if (isUntouched) {
+      if (session.getDocument(promptId)?.initialFields) {
         throw new UserFacingError('Write a prompt first, then improve it.');
       }
       sheetStore.setState('improve');

@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   input: { maxHeight: 160 },
   warning: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  warningText: { flex: 1 },
+  warningText: { flex: 1, minWidth: 0 },
 });
