@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { createTemporaryDatabase } from '../../dev/postgres';
 import { insertTestSession } from '../../dev/testAccounts';
 import {
   createBearerConfig,
@@ -83,6 +84,18 @@ describe('a dropped database connection', () => {
     });
     expect((await postRefresh()).status).toBe(200);
   });
+});
+
+test('/health answers 503 without the database', async () => {
+  const database = await createTemporaryDatabase();
+  const response = await server.runWithInstance(
+    { databaseUrl: database.url },
+    async ({ http }) => {
+      await database.drop();
+      return http.get('/health');
+    },
+  );
+  expect(response.status).toBe(503);
 });
 
 test('stopping lets a request in progress finish', async () => {

@@ -1,12 +1,14 @@
 // A session is one signed-in device. Its refresh tokens have the form `<session id>.<secret>`.
 import { milliseconds } from 'date-fns/milliseconds';
 import { z } from 'zod';
-import type { TokenPair } from '../../src/core/authContract';
+import {
+  ACCESS_TOKEN_LIFETIME_MS,
+  type TokenPair,
+} from '../../src/core/authContract';
 import type { ServerDatabase } from '../db/database';
 import { getTimeAfter, NOW } from '../db/time';
 import { computeSha256, generateSecret } from './secrets';
 
-const ACCESS_TOKEN_LIFETIME_MS = milliseconds({ minutes: 15 });
 const SESSION_IDLE_LIFETIME_MS = milliseconds({ days: 180 });
 
 export interface AccountAccess {

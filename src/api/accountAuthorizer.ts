@@ -1,5 +1,9 @@
 import type { AxiosInstance } from 'axios';
-import { tokenPairSchema, type Session } from '../core/authContract';
+import {
+  ACCESS_TOKEN_LIFETIME_MS,
+  tokenPairSchema,
+  type Session,
+} from '../core/authContract';
 import { UserFacingError } from '../core/UserFacingError';
 import {
   isUnauthorizedResponse,
@@ -31,12 +35,17 @@ export type AccountAuthorizer = <Result>(
   isUnauthorized?: UnauthorizedPredicate,
 ) => Promise<Result>;
 
+interface Refresh {
+  startedAt: number;
+  completion: Promise<void>;
+}
+
 export function createAccountAuthorizer(
   http: AxiosInstance,
   sessionStore: SessionStore,
 ): AccountAuthorizer {
   /** All requests that failed with the same tokens share one refresh. */
-  const refreshBySession = new WeakMap<Session, Promise<void>>();
+  const refreshBySession = new WeakMap<Session, Refresh>();
 
   async function requireSession(accountId: string): Promise<Session> {
     const session = await sessionStore.getSession();
@@ -71,16 +80,21 @@ export function createAccountAuthorizer(
       }
     }
 
-    if (!refreshBySession.has(session)) {
-      refreshBySession.set(session, refreshTokens(session));
-    }
-    await refreshBySession.get(session);
+    const refresh = refreshBySession.get(session) ?? {
+      startedAt: Date.now(),
+      completion: refreshTokens(session),
+    };
+    refreshBySession.set(session, refresh);
+    await refresh.completion;
 
     const refreshedSession = await requireSession(accountId);
     try {
       return await send(refreshedSession.accessToken);
     } catch (error) {
-      if (isUnauthorized(error)) {
+      // The system can suspend the app between the refresh and the retry, for any duration.
+      const isTokenFresh =
+        Date.now() - refresh.startedAt < ACCESS_TOKEN_LIFETIME_MS;
+      if (isUnauthorized(error) && isTokenFresh) {
         await sessionStore.expireSession(refreshedSession);
         // Throws SignedOutError, unless the user has signed in again since.
         await requireSession(accountId);

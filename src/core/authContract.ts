@@ -1,6 +1,7 @@
 // The bodies of the /auth routes, validated by the app and by the server.
 import { z } from 'zod';
 
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 export const EMAIL_CODE_LENGTH = 6;
 export const EMAIL_CODE_LIFETIME_MINUTES = 10;
 

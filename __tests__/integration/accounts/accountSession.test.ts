@@ -2,6 +2,7 @@ import { AxiosError } from 'axios';
 import { range } from 'es-toolkit';
 import { SignedOutError } from '../../../src/api/accountAuthorizer';
 import { signOut } from '../../../src/api/accountRequests';
+import { ACCESS_TOKEN_LIFETIME_MS } from '../../../src/core/authContract';
 import { launchAccountDevice } from '../../support/accountDevice';
 import { expireRows, startTestServer } from '../../support/testServer';
 
@@ -20,6 +21,7 @@ beforeEach(async () => {
   device = await launchAccountDevice(server);
   session = await device.signIn();
 });
+afterEach(() => jest.restoreAllMocks());
 
 async function requestPullStatus({ client } = device) {
   const response = await client.requestAsAccount(session.account.id, {
@@ -54,6 +56,17 @@ describe('an expired access token', () => {
       throw new AxiosError('Network Error');
     });
     await expect(requestPullStatus()).rejects.toThrow('Network Error');
+    expect(await requestPullStatus()).toBe(200);
+  });
+
+  test('is refreshed again if the app was suspended until its successor expired', async () => {
+    device.interceptResponse('/auth/refresh', async () => {
+      await expireAccessTokens();
+      jest
+        .spyOn(Date, 'now')
+        .mockReturnValue(Date.now() + ACCESS_TOKEN_LIFETIME_MS);
+    });
+    await expect(requestPullStatus()).rejects.toThrow('401');
     expect(await requestPullStatus()).toBe(200);
   });
 

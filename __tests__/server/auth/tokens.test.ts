@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { insertTestSession } from '../../../dev/testAccounts';
 import { findAccountAccess } from '../../../server/auth/sessions';
 import { deleteExpiredRows } from '../../../server/db/expiredRows';
@@ -65,6 +66,29 @@ describe('refresh', () => {
     const receivedPair = await rotateTokens(session);
     await rotateTokens(session);
     expect((await postRefresh(receivedPair)).status).toBe(200);
+  });
+
+  test('the session survives whichever of several concurrent responses arrives', async () => {
+    const rotations = fc.array(
+      fc.record({
+        requestCount: fc.integer({ min: 1, max: 3 }),
+        receivedIndex: fc.nat(),
+      }),
+      { minLength: 2, maxLength: 5 },
+    );
+    await fc.assert(
+      fc.asyncProperty(rotations, async steps => {
+        let tokenPair = await insertTestSession(server.db);
+        for (const { requestCount, receivedIndex } of steps) {
+          const issuedPairs = await Promise.all(
+            Array(requestCount).fill(tokenPair).map(rotateTokens),
+          );
+          tokenPair = issuedPairs[receivedIndex % requestCount];
+        }
+        expect(await findAccountId(tokenPair)).toBeDefined();
+      }),
+      { numRuns: 15 },
+    );
   });
 
   test('a token whose successor was used ends the session', async () => {

@@ -27,6 +27,11 @@ export function SignInScreen({
     setStep(step === 'code' ? 'email' : 'method');
   }
 
+  function showCodeStep(): void {
+    // The user may have gone back while the code was being sent.
+    setStep(currentStep => (currentStep === 'email' ? 'code' : currentStep));
+  }
+
   function closeScreen(): void {
     // After the first tap of a double tap, this screen has lost focus.
     if (!navigation.isFocused()) {
@@ -55,7 +60,7 @@ export function SignInScreen({
         <EmailStep
           email={email}
           onChangeEmail={setEmail}
-          onCodeSent={() => setStep('code')}
+          onCodeSent={showCodeStep}
           onBack={showPreviousStep}
         />
       );
