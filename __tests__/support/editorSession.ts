@@ -1,4 +1,4 @@
-// An editing session on a real database. Its callers use Jest's fake timers.
+// An editing session on a real database, under Jest's fake timers.
 import { sql } from 'kysely';
 import { openNodeLibrary } from '../../dev/nodeLibrary';
 import { upsertPromptRows } from '../../src/db/promptRows';
@@ -67,6 +67,12 @@ async function startSession(db, storedItems, duringLaunch) {
     setWritable: isWritable =>
       sql.raw(`PRAGMA query_only = ${!isWritable}`).execute(db.read),
 
+    async close() {
+      await flushPromises();
+      jest.clearAllTimers();
+      await db.close();
+    },
+
     /** Abandons this session without a final save, and starts another on the same storage. */
     killAndRelaunch(duringNextLaunch) {
       unsubscribe();
@@ -77,5 +83,6 @@ async function startSession(db, storedItems, duringLaunch) {
 }
 
 export async function launchEditor() {
+  jest.useFakeTimers();
   return startSession(await openNodeLibrary(), {});
 }

@@ -3,20 +3,15 @@ import { listDrafts } from '../../../src/db/drafts';
 import { getPrompt } from '../../../src/db/prompts';
 import { getSettingPreference } from '../../../src/device/preferenceStore';
 import { getSaveState } from '../../../src/editor/editorDocument';
-import { flushPromises, launchEditor } from '../../support/editorSession';
+import { launchEditor } from '../../support/editorSession';
 
 let editor;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   editor = await launchEditor();
 });
 
-afterEach(async () => {
-  await flushPromises();
-  jest.clearAllTimers();
-  await editor.db.close();
-});
+afterEach(() => editor.close());
 
 function readSaveState(promptId) {
   return getSaveState(editor.session.getDocument(promptId));

@@ -35,17 +35,12 @@ function loadPage() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   editor = await launchEditor();
   bridge = new EditorBridge(editor.session);
   promptId = await editor.openStoredPrompt('one two');
 });
 
-afterEach(async () => {
-  await flushPromises();
-  jest.clearAllTimers();
-  await editor.db.close();
-});
+afterEach(() => editor.close());
 
 test('nothing is sent before the page is ready', () => {
   attachPage();

@@ -13,15 +13,10 @@ import { flushPromises, launchEditor } from '../../support/editorSession';
 let editor;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   editor = await launchEditor();
 });
 
-afterEach(async () => {
-  await flushPromises();
-  jest.clearAllTimers();
-  await editor.db.close();
-});
+afterEach(() => editor.close());
 
 function createPrompts(count) {
   return Promise.all(

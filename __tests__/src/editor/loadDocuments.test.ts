@@ -14,15 +14,10 @@ import { flushPromises, launchEditor } from '../../support/editorSession';
 let editor;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   editor = await launchEditor();
 });
 
-afterEach(async () => {
-  await flushPromises();
-  jest.clearAllTimers();
-  await editor.db.close();
-});
+afterEach(() => editor.close());
 
 describe('a clean editor', () => {
   test('reloads text that sync changed', async () => {
