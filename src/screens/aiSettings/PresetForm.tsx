@@ -56,10 +56,10 @@ export function PresetForm({
     if (nameError || textError) {
       return;
     }
-    if (!preset) {
+    if (preset) {
+      await updatePreset(db, preset.id, { name, text }, preset);
+    } else {
       await createPreset(db, { name, text });
-    } else if (hasChanges) {
-      await updatePreset(db, preset.id, { name, text });
     }
     goBack();
   });
