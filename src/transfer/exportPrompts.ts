@@ -1,10 +1,10 @@
-import { Mutex } from 'es-toolkit';
 import { UserFacingError } from '../core/UserFacingError';
 import type { LibraryDatabase } from '../db/LibraryDatabase';
 import type { FileLocation, FileStore } from '../device/files';
 import { deleteFiles } from './deleteFiles';
 import type { TransferOptions } from './paging';
 import { EMPTY_OUTLINE } from './portableRecords';
+import { runExclusively } from './runExclusively';
 import { csvWriter } from './write/csvWriter';
 import { formatLocalDate } from './write/describePrompt';
 import { htmlWriter } from './write/htmlWriter';
@@ -34,11 +34,7 @@ export interface ExportedFile {
   mimeType: string;
 }
 
-// An aborted export finishes its page, and must not append it to the next export's file.
-const exportMutex = new Mutex();
-
-/** Resolves to null if aborted. The file stays until the next export, since its recipient reads it later. */
-export async function exportPrompts(
+async function writeExportFile(
   db: LibraryDatabase,
   files: FileStore,
   request: ExportRequest,
@@ -54,7 +50,6 @@ export async function exportPrompts(
     name: `cuefolio-${formatLocalDate(db.getTime())}.${writer.extension}`,
   };
 
-  await exportMutex.acquire();
   try {
     await deleteFiles(files, 'exports');
     await writePromptFile(db, files, {
@@ -72,7 +67,14 @@ export async function exportPrompts(
   } catch (error) {
     await deleteFiles(files, 'exports');
     throw error;
-  } finally {
-    exportMutex.release();
   }
+}
+
+/** Resolves to null if aborted. The file stays until the next export, since its recipient reads it later. */
+export function exportPrompts(
+  db: LibraryDatabase,
+  files: FileStore,
+  request: ExportRequest,
+): Promise<ExportedFile | null> {
+  return runExclusively(() => writeExportFile(db, files, request));
 }

@@ -23,6 +23,7 @@ import {
   readImportFile,
   type PromptPage,
 } from './read/readPromptFile';
+import { runExclusively } from './runExclusively';
 
 type PageWriter = (
   tx: WriteTransaction,
@@ -75,7 +76,7 @@ export function importFile(
   options: TransferOptions = {},
 ): Promise<ImportResult> {
   const pages = readImportFile(file, db.getTime(), options);
-  return writePages(db, pages, importPage, options);
+  return runExclusively(() => writePages(db, pages, importPage, options));
 }
 
 export function restoreBackup(
@@ -84,5 +85,5 @@ export function restoreBackup(
   options: TransferOptions = {},
 ): Promise<ImportResult> {
   const pages = readBackupFile(file, db.getTime());
-  return writePages(db, pages, restorePage, options);
+  return runExclusively(() => writePages(db, pages, restorePage, options));
 }

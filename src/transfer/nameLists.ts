@@ -1,8 +1,9 @@
 // Lists of names inside one cell: `email, "a, b"` for tags and `Work/"UI/UX"` for a category path.
 
 const TAG_SEPARATORS = /[,;|\n]/;
-const TAG_PATTERN = /\s*"((?:[^"]|"")*)"\s*(?=[,;|\n]|$)|[^,;|\n]+/g;
-const PATH_SEGMENT_PATTERN = /\s*"((?:[^"]|"")*)"\s*(?=\/|$)|[^/]+/g;
+// The bound on a quoted name keeps an unclosed quote from overflowing the backtracking stack.
+const TAG_PATTERN = /\s*"((?:[^"]|""){0,500})"\s*(?=[,;|\n]|$)|[^,;|\n]+/g;
+const PATH_SEGMENT_PATTERN = /\s*"((?:[^"]|""){0,500})"\s*(?=\/|$)|[^/]+/g;
 const UNCATEGORIZED_PATTERN = /^\s*uncategori[sz]ed\s*$/i;
 
 function splitNames(cell: string, namePattern: RegExp): string[] {

@@ -17,8 +17,18 @@ import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { getUserMessage } from '../../core/UserFacingError';
 import type { ReadableFile } from '../../device/files';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatImportSummary } from '../../transfer/importResult';
 import { ImportSheet, type ImportJob, type ImportState } from './ImportSheet';
+
+function getOutcomeMessage(state: ImportState): string | null {
+  if (state.status === 'running') {
+    return null;
+  }
+  return state.status === 'failed'
+    ? state.message
+    : formatImportSummary(state.result);
+}
 
 /** Runs one import or restore at a time, which continues if its sheet is closed. */
 export function ImportProvider({ children }: PropsWithChildren): ReactElement {
@@ -87,17 +97,14 @@ export function ImportProvider({ children }: PropsWithChildren): ReactElement {
     label: 'Details',
     onPress: () => setIsSheetOpen(true),
   };
-  const announceOutcome = useEffectEvent(() => {
-    if (state.status !== 'running' && !isSheetOpen) {
-      showToast(
-        state.status === 'failed'
-          ? state.message
-          : formatImportSummary(state.result),
-        detailsAction,
-      );
+  const outcomeMessage = getOutcomeMessage(state);
+  const showOutcomeToast = useEffectEvent(() => {
+    if (outcomeMessage !== null && !isSheetOpen) {
+      showToast(outcomeMessage, detailsAction);
     }
   });
-  useEffect(() => announceOutcome(), [state.status]);
+  useEffect(() => showOutcomeToast(), [outcomeMessage]);
+  useAnnouncement(isSheetOpen ? outcomeMessage : null);
 
   function closeSheet(): void {
     setIsSheetOpen(false);

@@ -1,6 +1,5 @@
-// When backups are made, and what the last attempt came to. The writing code loads on first use.
+// When backups are made, and the last attempt's outcome. The writing code loads on first use.
 import { millisecondsInHour } from 'date-fns/constants';
-import { Mutex } from 'es-toolkit';
 import { z } from 'zod';
 import { getUserMessage } from '../../core/UserFacingError';
 import type { LibraryDatabase } from '../../db/LibraryDatabase';
@@ -12,6 +11,7 @@ import {
   type PreferenceStore,
 } from '../../device/preferenceStore';
 import type { ProgressListener } from '../paging';
+import { runExclusively } from '../runExclusively';
 import { listBackups } from './backupFiles';
 
 export interface BackupDependencies {
@@ -35,9 +35,6 @@ export const LAST_BACKUP_ATTEMPT: Preference<BackupAttempt | null> = {
     .catch(null),
 };
 
-// Two backups at once would write to the same partial file.
-const backupMutex = new Mutex();
-
 function recordAttempt(
   { db, preferences }: BackupDependencies,
   errorMessage: string | null,
@@ -54,12 +51,11 @@ function recordAttempt(
 }
 
 /** Skips an empty or unchanged library, so that good backups are not rotated out. */
-export async function runBackup(
+async function attemptBackup(
   dependencies: BackupDependencies,
   onProgress?: ProgressListener,
 ): Promise<BackupOutcome> {
   const { db, files } = dependencies;
-  await backupMutex.acquire();
   try {
     const promptIds = await listEveryPromptId(db);
     if (promptIds.length === 0) {
@@ -72,8 +68,6 @@ export async function runBackup(
   } catch (error) {
     await recordAttempt(dependencies, getUserMessage(error));
     throw error;
-  } finally {
-    backupMutex.release();
   }
 }
 
@@ -98,10 +92,19 @@ async function isBackupDue({
   return elapsedMs < 0 || elapsedMs >= intervalHours * millisecondsInHour;
 }
 
-export async function runBackupIfDue(
+export function runBackup(
+  dependencies: BackupDependencies,
+  onProgress?: ProgressListener,
+): Promise<BackupOutcome> {
+  return runExclusively(() => attemptBackup(dependencies, onProgress));
+}
+
+export function runBackupIfDue(
   dependencies: BackupDependencies,
 ): Promise<void> {
-  if (!backupMutex.isLocked && (await isBackupDue(dependencies))) {
-    await runBackup(dependencies);
-  }
+  return runExclusively(async () => {
+    if (await isBackupDue(dependencies)) {
+      await attemptBackup(dependencies);
+    }
+  });
 }

@@ -12,7 +12,9 @@ import {
   runBackupIfDue,
 } from '../../../../src/transfer/backup/runBackup';
 import {
+  createRecords,
   createTemporaryFileStore,
+  importRecords,
   limitFileStore,
 } from '../../../support/transfer';
 
@@ -63,6 +65,15 @@ test('the first backup is due at once', async () => {
   expect(await listBackups(files)).toMatchObject([
     { createdAt: now, promptCount: 1 },
   ]);
+});
+
+test('a backup waits for a running import', async () => {
+  await Promise.all([
+    importRecords(db, createRecords(600)),
+    launchAfterHours(0),
+  ]);
+
+  expect(await listPromptCounts()).toEqual([600]);
 });
 
 test('an interval of 0 turns automatic backups off', async () => {

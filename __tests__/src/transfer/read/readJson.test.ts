@@ -177,3 +177,11 @@ describe('an array that spans several chunks', () => {
     expect(errors).toEqual([{ rowNumber: 71, reason: 'It has no text.' }]);
   });
 });
+
+test('a very long tag with an unclosed quote is shortened', async () => {
+  const { prompts } = await parseJsonValue([
+    { body: 'a', tags: `"${'t'.repeat(10_000_000)}` },
+  ]);
+
+  expect(prompts[0].tags).toEqual([`"${'t'.repeat(39)}`]);
+});
