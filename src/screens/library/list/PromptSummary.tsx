@@ -4,7 +4,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { TagBadge } from '../../../components/TagBadge';
 import { formatCount } from '../../../core/formatCount';
 import { formatDate, formatRelativeTime } from '../../../core/formatTime';
 import { TRASH_RETENTION_DAYS } from '../../../core/limits';
@@ -12,6 +11,7 @@ import { getDisplayTitle } from '../../../core/promptSummary';
 import type { PromptListItem } from '../../../db/promptList';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/layout';
 import { MatchHighlights } from './MatchHighlights';
+import { PromptDetails } from './PromptDetails';
 
 export interface PromptSummaryProps {
   prompt: PromptListItem;
@@ -22,7 +22,6 @@ export interface PromptSummaryProps {
   now: number;
 }
 
-const MAX_VISIBLE_TAGS = 3;
 const MERGE_LABEL = 'Edited on two devices';
 
 /** What a screen reader says after the title. */
@@ -55,6 +54,18 @@ export const PromptSummary = memo(
     now,
   }: PromptSummaryProps): ReactElement => {
     const buttonClearance = hasButtons && styles.buttonClearance;
+    const isDetailed = !isCompact && prompt.deletedAt === null;
+    const isOrganized = categoryName !== undefined || prompt.tags.length > 0;
+    const updatedTime = (
+      <AppText
+        variant="caption"
+        color="mutedText"
+        style={[styles.fixed, styles.time]}
+      >
+        {formatRelativeTime(prompt.updatedAt)}
+      </AppText>
+    );
+
     return (
       <View style={styles.summary}>
         <View style={[styles.line, buttonClearance]}>
@@ -90,55 +101,32 @@ export const PromptSummary = memo(
             </View>
           )}
         </View>
-        <AppText
-          variant="secondary"
-          color="mutedText"
-          numberOfLines={1}
-          style={[styles.preview, isCompact && buttonClearance]}
-        >
-          {prompt.preview.text ? (
-            <MatchHighlights {...prompt.preview} />
-          ) : (
-            'No text'
-          )}
-        </AppText>
+        <View style={[styles.line, isCompact && buttonClearance]}>
+          <AppText
+            variant="secondary"
+            color="mutedText"
+            numberOfLines={1}
+            style={styles.shrinkable}
+          >
+            {prompt.preview.text ? (
+              <MatchHighlights {...prompt.preview} />
+            ) : (
+              'No text'
+            )}
+          </AppText>
+          {isDetailed && !isOrganized && updatedTime}
+        </View>
         {prompt.deletedAt !== null && (
           <AppText variant="caption" color="mutedText" style={styles.deletion}>
             {describeDeletion(prompt.deletedAt, now)}
           </AppText>
         )}
-        {prompt.deletedAt === null && !isCompact && (
-          <View style={[styles.line, styles.details]}>
-            {categoryName !== undefined && (
-              <>
-                <Icon name="folder-outline" size={13} color="mutedText" />
-                <AppText
-                  variant="caption"
-                  color="mutedText"
-                  numberOfLines={1}
-                  style={styles.category}
-                >
-                  {categoryName}
-                </AppText>
-              </>
-            )}
-            {prompt.tags.slice(0, MAX_VISIBLE_TAGS).map((tag, index) => (
-              // Keyed by position, so that a recycled row reuses its badges.
-              <TagBadge key={index} tag={tag} />
-            ))}
-            {prompt.tags.length > MAX_VISIBLE_TAGS && (
-              <AppText variant="caption" color="mutedText" style={styles.fixed}>
-                +{prompt.tags.length - MAX_VISIBLE_TAGS}
-              </AppText>
-            )}
-            <AppText
-              variant="caption"
-              color="mutedText"
-              style={[styles.fixed, styles.time]}
-            >
-              {formatRelativeTime(prompt.updatedAt)}
-            </AppText>
-          </View>
+        {isDetailed && isOrganized && (
+          <PromptDetails
+            categoryName={categoryName}
+            tags={prompt.tags}
+            trailing={updatedTime}
+          />
         )}
       </View>
     );
@@ -148,11 +136,8 @@ export const PromptSummary = memo(
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  details: { minHeight: 22, gap: SPACING.xs, marginTop: SPACING.xs },
   buttonClearance: { marginRight: 2 * MIN_TOUCH_SIZE - SPACING.md },
-  preview: { textAlign: 'left' },
   deletion: { marginTop: SPACING.xs },
-  category: { flexShrink: 2, marginRight: SPACING.xs },
   shrinkable: { flexShrink: 1 },
   fixed: { flexShrink: 0 },
   time: { marginLeft: 'auto', paddingLeft: SPACING.xs },
