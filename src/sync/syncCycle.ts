@@ -18,7 +18,8 @@ import type {
 } from '../db/LibraryDatabase';
 import {
   applyStagedRecords,
-  listStagedTopics,
+  listStagedTables,
+  TOPICS_BY_TABLE,
 } from '../db/sync/applyStagedRecords';
 import { rejoinAccount } from '../db/sync/join';
 import {
@@ -148,13 +149,14 @@ async function stageAllPages(cycle: SyncCycle): Promise<void> {
 
 /** Returns false if the user made a change during the pull: the staged records would overwrite it. */
 async function applyPull(cycle: SyncCycle): Promise<boolean> {
-  const topics = await listStagedTopics(cycle.db);
+  const tables = await listStagedTables(cycle.db);
+  const topics = tables.map(table => TOPICS_BY_TABLE[table]);
   return writeUnlessAborted(cycle, [...topics, 'sync'], async tx => {
     if (!(await isQueueEmpty(tx.query))) {
       return false;
     }
-    if (topics.length > 0) {
-      await applyStagedRecords(tx);
+    if (tables.length > 0) {
+      await applyStagedRecords(tx, tables);
     }
     await updateSyncState(tx, { lastSyncAt: tx.now });
     return true;

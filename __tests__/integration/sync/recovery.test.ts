@@ -121,18 +121,24 @@ describe('a failed request', () => {
 });
 
 describe('an invalid item', () => {
+  /** The server receives the items of `action` with an invalid payload. */
+  function createRejectingPush({ transport }, action) {
+    return jest.fn(request =>
+      transport.push({
+        ...request,
+        items: request.items.map(item =>
+          item.payload.action === action ? { ...item, payload: {} } : item,
+        ),
+      }),
+    );
+  }
+
   async function parkEdit() {
     const pair = await createSyncedPair();
-    const { phone, promptId } = pair;
-    await editPrompt(phone, promptId, { body: 'Parked' });
-    await phone.sync({
-      push: request =>
-        phone.transport.push({
-          ...request,
-          items: request.items.map(item => ({ ...item, payload: {} })),
-        }),
-    });
-    return pair;
+    const push = createRejectingPush(pair.phone, 'savePrompt');
+    await editPrompt(pair.phone, pair.promptId, { body: 'Parked' });
+    await pair.phone.sync({ push });
+    return { ...pair, request: push.mock.calls[0][0] };
   }
 
   test('is parked and listed', async () => {
@@ -164,6 +170,26 @@ describe('an invalid item', () => {
       'edit: Original',
       'merge: Parked',
     ]);
+  });
+
+  test('stays marked when the server has also received a valid copy', async () => {
+    const { phone, promptId, request } = await parkEdit();
+    await phone.transport.push({
+      ...request,
+      items: [{ ...request.items[0], id: 'copy' }],
+    });
+    await phone.db.write(['sync'], requeueParkedItems);
+    await phone.sync();
+    expect(await readHistory(phone, promptId)).toContain('merge: Parked');
+  });
+
+  test('stays marked when it offers a pending save to a restored server', async () => {
+    const { server, phone, promptId } = await createSyncedPair();
+    await editPrompt(phone, promptId, { title: 'Renamed' });
+    await editPrompt(phone, promptId, { body: 'Parked' });
+    await server.restoreBackup(0);
+    await phone.sync({ push: createRejectingPush(phone, 'offerPrompt') });
+    expect(await readHistory(phone, promptId)).toContain('merge: Parked');
   });
 
   test('with a malformed id is parked without a request', async () => {

@@ -4,6 +4,7 @@ import { io } from 'socket.io-client';
 import { LOOPBACK_HOST } from '../../../dev/loopback';
 import { buildItem, buildSaveItem } from '../../../dev/sync/buildItems';
 import { insertTestSession } from '../../../dev/testAccounts';
+import { registerChangeChannel } from '../../../server/sync/changeChannel';
 import { createSyncClient, openChannel } from '../../support/syncClient';
 import { expireRows, startTestServer } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';

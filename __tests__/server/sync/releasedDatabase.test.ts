@@ -11,7 +11,7 @@ import { connectDatabase } from '../../../server/db/database';
 import { getCategoryTree } from '../../../src/db/categories';
 import { listPresets } from '../../../src/db/presets';
 import { getPrompt } from '../../../src/db/prompts';
-import { getPromptTags } from '../../../src/db/promptTags';
+import { listTags } from '../../../src/db/tags';
 import { editPrompt, readHistory } from '../../support/syncDevices';
 
 const DUMP_PATH = path.join(__dirname, '../../fixtures/server-1.0.0.sql');
@@ -55,7 +55,7 @@ test('a new device receives the prompt with its category and tag', async () => {
     'Work',
     'Email',
   ]);
-  expect(await getPromptTags(db, PROMPT_ID)).toMatchObject([{ name: 'café' }]);
+  expect(await listTags(db)).toMatchObject([{ name: 'café', promptCount: 1 }]);
 });
 
 test('a new device receives History with its merge version', async () => {

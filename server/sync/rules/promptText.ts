@@ -163,9 +163,11 @@ export async function addVersion(
   const { recordId: promptId, payload } = item;
   const existingVersion = records.find('versions', payload.versionId);
   if (existingVersion) {
-    // A pruned or purged version stays deleted, and the sender must learn that.
     if (!existingVersion.fields) {
+      // A pruned or purged version stays deleted, and the sender must learn that.
       records.touch('versions', payload.versionId);
+    } else if (payload.version.source === 'merge') {
+      setMergeMark(records, payload.versionId, true);
     }
     return null;
   }

@@ -12,6 +12,7 @@ import { TAG_COLORS, VERSION_SOURCES } from '../records';
 
 const MAX_DEVICE_TEXT_LENGTH = 256;
 
+/** In the order in which a pull applies them. */
 export const SYNC_TABLES = [
   'categories',
   'tags',

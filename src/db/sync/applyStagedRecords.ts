@@ -1,9 +1,12 @@
 // Copies the staged records into the library. Text stays inside SQLite, except for one batch of
 // prompts at a time, so memory does not grow with the size of the pull.
+import { intersection } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { PromptText } from '../../core/records';
 import {
   PROMPT_METADATA_FIELDS,
+  SYNC_TABLES,
+  versionFieldsSchema,
   type PromptFields,
   type SyncTable,
 } from '../../core/sync/fields';
@@ -22,7 +25,7 @@ import { selectJsonValues } from '../sqlHelpers';
 
 const TEXT_BATCH_TARGET_BYTES = 4 * 1024 * 1024;
 
-const TOPICS_BY_TABLE: Record<SyncTable, ChangeTopic> = {
+export const TOPICS_BY_TABLE: Record<SyncTable, ChangeTopic> = {
   categories: 'categories',
   tags: 'tags',
   presets: 'presets',
@@ -31,15 +34,15 @@ const TOPICS_BY_TABLE: Record<SyncTable, ChangeTopic> = {
   links: 'prompts',
 };
 
-export async function listStagedTopics(
+export async function listStagedTables(
   db: LibraryDatabase,
-): Promise<ChangeTopic[]> {
+): Promise<SyncTable[]> {
   const rows = await db.read
     .selectFrom('syncStagedRecords')
     .select('tableName')
     .distinct()
     .execute();
-  return rows.map(row => TOPICS_BY_TABLE[row.tableName]);
+  return rows.map(row => row.tableName);
 }
 
 function selectLive(table: SyncTable): RawBuilder<unknown> {
@@ -173,33 +176,38 @@ async function applyLinks(tx: WriteTransaction): Promise<void> {
   `.execute(tx.query);
 }
 
-/** Call only after the last page is staged, and while the queue is empty. */
-export async function applyStagedRecords(tx: WriteTransaction): Promise<void> {
-  await applyCategories(tx);
-  await applyPlainRecords(tx, 'tags', {
-    table: 'tags',
-    columns: ['name', 'color'],
-  });
-  await applyPlainRecords(tx, 'presets', {
-    table: 'presets',
-    columns: ['name', 'text'],
-  });
-  await applyPrompts(tx);
-  await applyPlainRecords(tx, 'versions', {
-    table: 'promptVersions',
-    columns: [
-      'promptId',
-      'sequence',
-      'source',
-      'deviceId',
-      'deviceName',
-      'createdAt',
-      'title',
-      'body',
-    ],
-  });
-  await applyLinks(tx);
+const APPLY_FUNCTIONS: Record<
+  SyncTable,
+  (tx: WriteTransaction) => Promise<void>
+> = {
+  categories: applyCategories,
+  tags: tx =>
+    applyPlainRecords(tx, 'tags', {
+      table: 'tags',
+      columns: ['name', 'color'],
+    }),
+  presets: tx =>
+    applyPlainRecords(tx, 'presets', {
+      table: 'presets',
+      columns: ['name', 'text'],
+    }),
+  prompts: applyPrompts,
+  versions: tx =>
+    applyPlainRecords(tx, 'versions', {
+      table: 'promptVersions',
+      columns: Object.keys(versionFieldsSchema.shape),
+    }),
+  links: applyLinks,
+};
 
+/** Call only after the last page is staged, and while the queue is empty. */
+export async function applyStagedRecords(
+  tx: WriteTransaction,
+  stagedTables: SyncTable[],
+): Promise<void> {
+  for (const table of intersection(SYNC_TABLES, stagedTables)) {
+    await APPLY_FUNCTIONS[table](tx);
+  }
   await tx.query.deleteFrom('syncStagedRecords').execute();
   await tx.query
     .updateTable('syncState')

@@ -70,6 +70,10 @@ export async function joinAccount(
 export async function rejoinAccount(tx: WriteTransaction): Promise<void> {
   await updateSyncState(tx, INITIAL_POSITION);
   await tx.query.deleteFrom('syncStagedRecords').execute();
+  // The offers replace these. With two items for one version, parking one would not keep its mark.
+  await sql`
+    DELETE FROM syncQueue WHERE payload ->> 'versionId' IN (SELECT id FROM promptVersions)
+  `.execute(tx.query);
   const lastPendingPosition = await getLastQueuePosition(tx);
   await enqueueLibraryOffers(tx);
   await tx.query
