@@ -10,7 +10,7 @@ import {
 } from './app';
 import { expect } from './test';
 
-export function readTitles(page) {
+function readTitles(page) {
   // The list recycles rows, so their order on screen differs from their order in the document.
   return getPromptRows(page).evaluateAll(rows =>
     rows

@@ -94,7 +94,7 @@ function SheetPanel({
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const { width, height: windowHeight, fontScale } = useWindowDimensions();
-  const topInset = useSafeAreaInsets().top + SPACING.md;
+  const topInset = useSafeAreaInsets().top + SPACING.sm;
   const bottomInset = useBottomInset();
   const snapPoint =
     typeof height === 'number'

@@ -34,6 +34,8 @@ interface Toast {
 
 const SHORT_DURATION_MS = 2_500;
 const LONG_DURATION_MS = 8_000;
+/** Clears the tallest bottom controls, which are the editor's toolbar and footer. */
+const BOTTOM_CLEARANCE = 82;
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
@@ -76,8 +78,7 @@ function ToastBar({
 }): ReactElement {
   const styles = useStyles();
   const { message, isError, action } = toast;
-  // Above the floating controls at the bottom of a screen or sheet.
-  const bottom = useBottomInset() + FLOATING_CONTROL_SIZE + 10;
+  const bottom = useBottomInset() + BOTTOM_CLEARANCE;
 
   return (
     <KeyboardStickyView style={[styles.container, { bottom }]}>
