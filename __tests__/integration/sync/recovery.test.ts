@@ -5,6 +5,7 @@ import { createPrompt, savePrompt } from '../../../src/db/savePrompt';
 import { joinAccount } from '../../../src/db/sync/join';
 import { requeueParkedItems } from '../../../src/db/sync/queue';
 import { readSyncSummary } from '../../../src/db/sync/syncSummary';
+import { trashPrompts } from '../../../src/db/trash';
 import {
   createSyncAccount,
   createSyncedPair,
@@ -190,6 +191,16 @@ describe('an invalid item', () => {
     await server.restoreBackup(0);
     await phone.sync({ push: createRejectingPush(phone, 'offerPrompt') });
     expect(await readHistory(phone, promptId)).toContain('merge: Parked');
+  });
+
+  test('takes its prompt out of Trash when it is retried on a restored server', async () => {
+    const { server, phone, tablet, promptId } = await parkEdit();
+    await trashPrompts(tablet.db, [promptId]);
+    await syncInOrder(tablet, phone);
+    await server.restoreBackup(0);
+    await phone.db.write(['sync'], requeueParkedItems);
+    await phone.sync();
+    expect((await getPrompt(phone.db, promptId)).deletedAt).toBeNull();
   });
 
   test('with a malformed id is parked without a request', async () => {

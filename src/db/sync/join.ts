@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { STARTER_PRESETS } from '../../core/starterPresets';
 import type { WriteTransaction } from '../LibraryDatabase';
+import { readValues, selectJsonValues } from '../sqlHelpers';
 import { enqueuePresetDeletion, enqueuePresetSave } from './enqueue';
 import {
   insertItems,
@@ -36,16 +37,22 @@ async function enqueuePresetOffers(tx: WriteTransaction): Promise<void> {
 }
 
 async function enqueueLibraryOffers(tx: WriteTransaction): Promise<void> {
+  // A version that was parked travels in its own item, which takes its prompt out of Trash.
+  const queuedVersionIds = await readValues<string>(
+    tx.query,
+    sql`SELECT payload ->> 'versionId' AS value
+      FROM (SELECT payload FROM syncParkedItems UNION ALL SELECT payload FROM syncQueue)
+      WHERE value IS NOT NULL`,
+  );
   await enqueuePresetOffers(tx);
-  // A parked version must reach the server through its own item, which can take its prompt out of Trash.
-  const isNotParked = sql`promptVersions.id NOT IN (
-    SELECT payload ->> 'versionId' AS versionId FROM syncParkedItems WHERE versionId IS NOT NULL)`;
   await insertItems(
     tx,
     selectCategoryItems(EVERY_ROW),
     selectTagItems('offerTag', EVERY_ROW),
     selectPromptOffers(EVERY_ROW),
-    selectVersionOffers(isNotParked),
+    selectVersionOffers(
+      sql`promptVersions.id NOT IN ${selectJsonValues(queuedVersionIds)}`,
+    ),
     selectLinkItems('offerLink', EVERY_ROW),
   );
 }
@@ -72,7 +79,8 @@ export async function rejoinAccount(tx: WriteTransaction): Promise<void> {
   await tx.query.deleteFrom('syncStagedRecords').execute();
   // The offers replace these. With two items for one version, parking one would not keep its mark.
   await sql`
-    DELETE FROM syncQueue WHERE payload ->> 'versionId' IN (SELECT id FROM promptVersions)
+    DELETE FROM syncQueue
+    WHERE payload ->> 'versionId' IN (SELECT id FROM promptVersions WHERE source != 'merge')
   `.execute(tx.query);
   const lastPendingPosition = await getLastQueuePosition(tx);
   await enqueueLibraryOffers(tx);
