@@ -3,6 +3,7 @@ const REACT_NATIVE_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
   '@gorhom',
+  'react-freeze',
   '@shopify/flash-list',
 ];
 
@@ -32,7 +33,7 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
-    resolver: 'react-native-reanimated/jest/resolver',
+    resolver: '<rootDir>/__tests__/support/phoneResolver.js',
     testMatch: ['<rootDir>/__tests__/phone/**/*.test.{ts,tsx}'],
     transformIgnorePatterns: [
       `node_modules/(?!(${[...ESM_ONLY_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')})/)`,
@@ -43,6 +44,7 @@ function createPhoneProject(platform) {
       '<rootDir>/__tests__/support/setUpNativeLibraries.ts',
       '<rootDir>/__tests__/support/removeNonHermesApis.ts',
     ],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpRendering.ts'],
   };
 }
 

@@ -4,9 +4,12 @@ import { useImperativeHandle, useState } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { nodeCrypto, openNodeConnection } from '../../dev/nodeLibrary';
 import { VENDOR_KINDS } from '../../src/core/records';
+import { openLibraryDatabase } from '../../src/db/openLibraryDatabase';
+import { createPrompt } from '../../src/db/savePrompt';
 import type { DeviceServices } from '../../src/device/DeviceServices';
 import type { MenuProps, WebViewProps } from '../../src/device/views';
 import { createMemoryKeychain } from './memoryKeychain';
+import { createTemporaryFileStore } from './transfer';
 
 function TestMenu({ label, items, children }: MenuProps) {
   const [isOpen, setIsOpen] = useState(false);
@@ -54,8 +57,20 @@ function createEventSource() {
   };
 }
 
-export function createTestPhone() {
+const IDENTITY = { deviceId: 'test-phone', deviceName: 'Test phone' };
+
+async function insertPrompts(connection, prompts) {
+  const db = await openLibraryDatabase({
+    connection,
+    crypto: nodeCrypto,
+    identity: IDENTITY,
+  });
+  return Promise.all(prompts.map(prompt => createPrompt(db, prompt)));
+}
+
+export async function createTestPhone(prompts) {
   const connection = openNodeConnection();
+  const promptIds = await insertPrompts(connection, prompts);
   const linkEvents = createEventSource();
   const backEvents = createEventSource();
   const services: DeviceServices = {
@@ -71,17 +86,16 @@ export function createTestPhone() {
     },
     openSqlConnection: async () => connection,
     keychain: createMemoryKeychain(),
-    preferences: { getAllItems: async () => ({}), async setItem() {} },
-    clipboard: { setText: jest.fn(async () => {}) },
-    files: {
-      listFiles: async () => [],
-      async appendText() {},
-      async renameFile() {},
-      async deleteFile() {},
+    preferences: {
+      // An automatic backup would outlast its test.
+      getAllItems: async () => ({ 'settings.backupHours': '0' }),
+      async setItem() {},
     },
+    clipboard: { setText: jest.fn(async () => {}) },
+    files: createTemporaryFileStore(),
     filePicker: { pickFile: jest.fn(async () => null) },
     fileSharer: { shareFile: jest.fn(async () => {}) },
-    identity: { deviceId: 'test-phone', deviceName: 'Test phone' },
+    identity: IDENTITY,
     crypto: nodeCrypto,
     haptics: { playFeedback() {} },
     platformSignIn: { requestCredential: async () => null },
@@ -101,6 +115,7 @@ export function createTestPhone() {
 
   return {
     services,
+    promptIds,
     openLink: url => linkEvents.listeners.forEach(listener => listener(url)),
     pressBackButton: () =>
       [...backEvents.listeners].reverse().some(handler => handler()),

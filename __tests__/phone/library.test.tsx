@@ -1,0 +1,74 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  enterText,
+  expectHeading,
+  expectText,
+  launchApp,
+  pressButton,
+  selectMenuItem,
+} from '../support/phoneApp';
+
+const PROMPT = { title: 'Greeting', body: 'Hi {{name}}' };
+
+async function selectPrompt(title) {
+  fireEvent(await screen.findByRole('button', { name: title }), 'longPress');
+  await expectHeading('1 selected');
+}
+
+it('displays the empty state after a fresh install', async () => {
+  await launchApp();
+
+  await expectText('No prompts yet — create your first');
+});
+
+it('creates a prompt', async () => {
+  await launchApp();
+
+  await pressButton('New prompt');
+  await enterText('Title', 'Launch email');
+  await pressButton('Back');
+
+  await expectHeading('All 1');
+  await expectText('Launch email');
+});
+
+it('tags the selection', async () => {
+  await launchApp([PROMPT]);
+
+  await selectPrompt(PROMPT.title);
+  await pressButton('Tag');
+  await enterText('Find or create tag', 'writing');
+  await pressButton('Apply');
+
+  expect(await screen.findByHintText(/, writing$/)).toHaveAccessibleName(
+    PROMPT.title,
+  );
+});
+
+it('deletes the open prompt after a confirmation', async () => {
+  await launchApp([PROMPT]);
+
+  await pressButton(PROMPT.title);
+  await selectMenuItem('Prompt menu', 'Delete');
+  await pressButton('Delete');
+
+  await expectHeading('All 0');
+});
+
+it('searches the bodies', async () => {
+  await launchApp([PROMPT, { title: 'Menu', body: 'Dinners for a café' }]);
+
+  await enterText('Search', 'CAFE');
+
+  await expectHeading('All 1');
+  await expectText('Menu');
+});
+
+it('ends the selection on the back button', async () => {
+  const phone = await launchApp([PROMPT]);
+  await selectPrompt(PROMPT.title);
+
+  act(phone.pressBackButton);
+
+  await expectHeading('All 1');
+});

@@ -1,0 +1,27 @@
+import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} from 'react-native-reanimated';
+
+// Generous, because opening a screen for the first time may also transform its modules.
+configure({ asyncUtilTimeout: 10_000 });
+
+// Reanimated warns about each dependency array in the bottom sheet's source.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
+// Database reads resolve between a test's steps, which React reports.
+const ACT_WARNING = 'not wrapped in act';
+const consoleError = jest.spyOn(console, 'error').mockImplementation();
+
+// React Native reports some faults, such as text outside <Text>, only on the console.
+afterEach(() => {
+  const errors = consoleError.mock.calls.filter(
+    ([message]) => !String(message).includes(ACT_WARNING),
+  );
+  consoleError.mockClear();
+  expect(errors).toEqual([]);
+});
