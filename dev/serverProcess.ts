@@ -1,13 +1,10 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { startAiStandIn } from './ai/startAiStandIn';
 import { startMailboxStandIn } from './mailboxStandIn';
+import { startScript, type ScriptProcess } from './scriptProcess';
 
-export interface ServerProcess {
+export interface ServerProcess extends Pick<ScriptProcess, 'stop'> {
   url: string;
-  stop(signal?: NodeJS.Signals): Promise<void>;
+  mailboxUrl: string;
 }
 
 /** Runs the production entry point in a process of its own, with its rate limits and request log. */
@@ -18,40 +15,20 @@ export async function startServerProcess(
     startMailboxStandIn(),
     startAiStandIn(),
   ]);
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', join(__dirname, '../server/main.ts')],
-    {
-      stdio: ['ignore', 'pipe', 'inherit'],
-      env: {
-        PORT: '0',
-        DATABASE_URL: databaseUrl,
-        PGPASSWORD: process.env.PGPASSWORD,
-        SMTP_URL: mailbox.smtpUrl,
-        MAIL_FROM: 'dev@example.test',
-        AI_PROVIDER: 'deepseek',
-        AI_API_KEY: 'unused',
-        AI_BASE_URL: ai.vendorUrls.deepseek,
-      },
-    },
-  );
-  const exit = once(child, 'exit').then(() =>
-    Promise.all([mailbox.stop(), ai.stop()]),
-  );
+  const script = startScript('server/main.ts', {
+    PORT: '0',
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: mailbox.smtpUrl,
+    MAIL_FROM: 'dev@example.test',
+    AI_PROVIDER: 'deepseek',
+    AI_API_KEY: 'unused',
+    AI_BASE_URL: ai.vendorUrls.deepseek,
+  });
+  script.result.then(() => Promise.all([mailbox.stop(), ai.stop()]));
 
-  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
-    child.kill(signal);
-    await exit;
-  }
-
-  for await (const line of createInterface(child.stdout)) {
-    const url = line.match(/listening at (http:[^"]+)"/)?.[1];
-    if (url) {
-      // An unread pipe would fill up and block the server.
-      setImmediate(() => child.stdout.resume());
-      return { url, stop };
-    }
-  }
-  await stop();
-  throw new Error('The server exited before it listened.');
+  return {
+    url: await script.waitForOutput(/listening at (http:[^"]+)"/),
+    mailboxUrl: mailbox.url,
+    stop: script.stop,
+  };
 }

@@ -1,6 +1,6 @@
 // The other browser tests run a production build, which Vite produces through a different pipeline.
-import { startScript } from '../__tests__/support/childProcess';
 import { createTemporaryDatabase } from '../dev/postgres';
+import { startScript } from '../dev/scriptProcess';
 import {
   expectVisibleText,
   openSyncSettings,

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { startScript } from '../support/childProcess';
+import { startScript } from '../../dev/scriptProcess';
 
 let listener;
 let occupiedPort;

@@ -1,9 +1,9 @@
 import axios from 'axios';
-import { startAiStandIn } from '../../dev/ai/startAiStandIn';
-import { readEmailCode, startMailboxStandIn } from '../../dev/mailboxStandIn';
+import { readEmailCode } from '../../dev/mailboxStandIn';
 import { createTemporaryDatabase } from '../../dev/postgres';
+import { startScript } from '../../dev/scriptProcess';
+import { startServerProcess } from '../../dev/serverProcess';
 import { generateEmail } from '../../dev/testAccounts';
-import { startScript } from '../support/childProcess';
 
 test('without settings, the server exits and names them', async () => {
   const { exitCode, output } = await startScript('server/main.ts', {}).result;
@@ -13,33 +13,17 @@ test('without settings, the server exits and names them', async () => {
 
 describe('with settings and an empty database', () => {
   let database;
-  let mailbox;
-  let ai;
   let server;
   let http;
 
   beforeAll(async () => {
-    [database, mailbox, ai] = await Promise.all([
-      createTemporaryDatabase(),
-      startMailboxStandIn(),
-      startAiStandIn(),
-    ]);
+    database = await createTemporaryDatabase();
   });
-  afterAll(() => Promise.all([database.drop(), mailbox.stop(), ai.stop()]));
+  afterAll(() => database.drop());
 
   beforeEach(async () => {
-    server = startScript('server/main.ts', {
-      PORT: '0',
-      DATABASE_URL: database.url,
-      SMTP_URL: mailbox.smtpUrl,
-      MAIL_FROM: 'hello@example.test',
-      AI_PROVIDER: 'deepseek',
-      AI_API_KEY: 'key',
-      AI_BASE_URL: ai.vendorUrls.deepseek,
-    });
-    http = axios.create({
-      baseURL: await server.waitForOutput(/listening at (http:[^"]+)"/),
-    });
+    server = await startServerProcess(database.url);
+    http = axios.create({ baseURL: server.url });
   });
   afterEach(() => server.stop());
 
@@ -50,7 +34,7 @@ describe('with settings and an empty database', () => {
   test('it signs in through the configured SMTP server', async () => {
     const email = generateEmail();
     await http.post('/auth/email-code', { email });
-    const code = await readEmailCode(mailbox.url, email);
+    const code = await readEmailCode(server.mailboxUrl, email);
     const { data } = await http.post('/auth/session', {
       method: 'email',
       email,

@@ -2,8 +2,26 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
+interface ScriptResult {
+  exitCode: number | null;
+  /** Standard output and standard error, interleaved. */
+  output: string;
+}
+
+export interface ScriptProcess {
+  /** Resolves when the process has exited. */
+  result: Promise<ScriptResult>;
+  /** Resolves to the first capture group of `pattern` once standard output matches it. */
+  waitForOutput(pattern: RegExp): Promise<string>;
+  stop(signal?: NodeJS.Signals): Promise<ScriptResult>;
+}
+
 /** Runs a TypeScript entry point. Of this process's variables it inherits only PATH and PG*. */
-export function startScript(scriptPath, environment, args = []) {
+export function startScript(
+  scriptPath: string,
+  environment: Record<string, string>,
+  args: string[] = [],
+): ScriptProcess {
   const inheritedEntries = Object.entries(process.env).filter(([name]) =>
     /^(PATH$|PG)/.test(name),
   );
@@ -11,7 +29,7 @@ export function startScript(scriptPath, environment, args = []) {
     process.execPath,
     ['--import', 'tsx', scriptPath, ...args],
     {
-      cwd: path.join(__dirname, '../..'),
+      cwd: path.join(__dirname, '..'),
       env: { ...Object.fromEntries(inheritedEntries), ...environment },
     },
   );
@@ -25,9 +43,7 @@ export function startScript(scriptPath, environment, args = []) {
   }));
 
   return {
-    /** Resolves when the process has exited. */
     result,
-    /** Resolves to the first capture group of `pattern` once standard output matches it. */
     async waitForOutput(pattern) {
       while (!pattern.test(output)) {
         const hasExited = await Promise.race([
@@ -40,7 +56,7 @@ export function startScript(scriptPath, environment, args = []) {
           );
         }
       }
-      return output.match(pattern)[1];
+      return output.match(pattern)?.[1] ?? '';
     },
     stop(signal = 'SIGTERM') {
       child.kill(signal);
