@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSyncSummary } from '../hooks/useSyncSummary';
+import { useSyncIndicator } from '../hooks/useSyncIndicator';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/layout';
 import { AppText } from './AppText';
 import { HighlightPressable } from './HighlightPressable';
@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 /** The sync state. Pressing it opens Settings → Sync. */
 export function SyncStatusLabel(): ReactElement {
   const navigation = useNavigation();
-  const { icon, text, needsAttention } = useSyncSummary();
+  const { icon, text, needsAttention } = useSyncIndicator();
   const color = needsAttention ? 'danger' : 'mutedText';
 
   return (

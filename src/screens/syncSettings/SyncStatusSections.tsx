@@ -7,7 +7,7 @@ import { useSyncStatus } from '../../context/SyncContext';
 import { formatCount, formatNumber } from '../../core/formatCount';
 import { formatDateTime } from '../../core/formatTime';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { useSyncIndicator } from '../../hooks/useSyncIndicator';
 
 function ValueRow({
   label,
@@ -31,7 +31,7 @@ function ValueRow({
 export function SyncStatusSections(): ReactElement {
   const { state, lastSyncAt, waitingCount, parkedItems, parkedCount, syncNow } =
     useSyncStatus();
-  const { icon, text, needsAttention } = useSyncSummary();
+  const { icon, text, needsAttention } = useSyncIndicator();
   const syncAction = useAsyncAction(syncNow);
   const isDelayed = state === 'offline' || state === 'retrying';
 

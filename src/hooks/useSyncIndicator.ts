@@ -3,23 +3,23 @@ import { useAccount } from '../context/AccountContext';
 import { useSyncStatus } from '../context/SyncContext';
 import { formatCount } from '../core/formatCount';
 
-export interface SyncSummary {
+interface SyncIndicator {
   icon: IconName;
   text: string;
   /** True when sync cannot complete until the user acts. */
   needsAttention?: boolean;
 }
 
-const SUMMARIES_BY_STATE = {
+const INDICATORS_BY_STATE = {
   off: { icon: 'cloud-offline-outline', text: 'Sync is off' },
   syncing: { icon: 'sync-outline', text: 'Syncing…' },
   synced: { icon: 'cloud-done-outline', text: 'Up to date' },
   offline: { icon: 'cloud-offline-outline', text: 'Offline' },
   retrying: { icon: 'time-outline', text: 'Can’t sync, will retry' },
-} satisfies Record<string, SyncSummary>;
+} satisfies Record<string, SyncIndicator>;
 
 /** The sync state as one icon and phrase. */
-export function useSyncSummary(): SyncSummary {
+export function useSyncIndicator(): SyncIndicator {
   const { isExpired } = useAccount();
   const { state, parkedCount } = useSyncStatus();
   const warning = { icon: 'warning-outline', needsAttention: true } as const;
@@ -33,5 +33,5 @@ export function useSyncSummary(): SyncSummary {
       text: `${formatCount(parkedCount, 'change')} not synced`,
     };
   }
-  return SUMMARIES_BY_STATE[state];
+  return INDICATORS_BY_STATE[state];
 }
