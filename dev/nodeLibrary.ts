@@ -21,6 +21,9 @@ export function openNodeConnection(path: string = ':memory:'): SqlConnection {
   return {
     async execute(sql, parameters) {
       const rows = database.all(sql, [...parameters]);
+      if (/^select\b/i.test(sql)) {
+        return { rows, rowsAffected: 0 };
+      }
       const changes = database.get('SELECT changes() AS rowCount');
       return { rows, rowsAffected: Number(changes?.rowCount) };
     },

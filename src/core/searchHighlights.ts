@@ -29,7 +29,9 @@ function foldWithOffsets(text: string): {
   const foldedText = text.replace(/.\p{M}*/gsu, (character, start: number) => {
     const folded = foldText(character);
     const sourceRange = { start, end: start + character.length };
-    sourceRanges.push(...new Array(folded.length).fill(sourceRange));
+    for (let index = 0; index < folded.length; index++) {
+      sourceRanges.push(sourceRange);
+    }
     return folded;
   });
   return {

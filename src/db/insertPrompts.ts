@@ -1,4 +1,5 @@
 // Adds whole prompts to the library: a first save, a duplicate or an import.
+import { omit, partition } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { PromptText, PromptVersion, VersionSource } from '../core/records';
 import { isSameText } from '../core/saveRule';
@@ -7,6 +8,7 @@ import {
   upsertPromptRows,
   upsertVersionRows,
   type PromptRow,
+  type VersionRow,
 } from './promptRows';
 import { enqueueNewPrompts } from './sync/enqueue';
 
@@ -78,21 +80,36 @@ function getCurrentVersionId(prompt: NewPrompt): string {
   return currentVersion.id;
 }
 
+/** Copies the text inside SQLite, since binding every body a second time slows an import by a fifth. */
+async function insertCurrentVersions(
+  tx: WriteTransaction,
+  versions: readonly VersionRow[],
+): Promise<void> {
+  const metadata = versions.map(version => omit(version, ['title', 'body']));
+  await sql`INSERT INTO promptVersions (id, promptId, sequence, source, deviceId, deviceName, createdAt, title, body)
+    SELECT currentVersionId, prompts.id, value ->> 'sequence', value ->> 'source',
+      value ->> 'deviceId', value ->> 'deviceName', value ->> 'createdAt', title, body
+    FROM json_each(${JSON.stringify(metadata)})
+    CROSS JOIN prompts ON prompts.id = value ->> 'promptId'
+    CROSS JOIN promptBodies ON promptRowId = prompts.rowId`.execute(tx.query);
+}
+
 /** The ids must be new, the text normalized and the categories present. */
 export async function insertPrompts(
   tx: WriteTransaction,
   prompts: readonly NewPrompt[],
 ): Promise<void> {
-  await upsertPromptRows(
-    tx,
-    prompts.map(prompt => ({
-      ...prompt,
-      revision: 0,
-      currentVersionId: getCurrentVersionId(prompt),
-    })),
+  const promptRows = prompts.map(prompt => ({
+    ...prompt,
+    revision: 0,
+    currentVersionId: getCurrentVersionId(prompt),
+  }));
+  await upsertPromptRows(tx, promptRows);
+
+  const currentVersionIds = new Set(
+    promptRows.map(row => row.currentVersionId),
   );
-  await upsertVersionRows(
-    tx,
+  const [currentVersions, otherVersions] = partition(
     prompts.flatMap(({ id: promptId, versions }) =>
       versions.map((version, index) => ({
         ...version,
@@ -100,7 +117,10 @@ export async function insertPrompts(
         sequence: index + 1,
       })),
     ),
+    version => currentVersionIds.has(version.id),
   );
+  await upsertVersionRows(tx, otherVersions);
+  await insertCurrentVersions(tx, currentVersions);
 
   const links = prompts.flatMap(({ id, tagIds }) =>
     tagIds.map(tagId => [id, tagId]),

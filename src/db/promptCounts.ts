@@ -10,7 +10,7 @@ import { readCategoryTree } from './categories';
 import type { LibraryDatabase } from './LibraryDatabase';
 import { countMatchingRows } from './list/findMatchingRows';
 import { resolveListView } from './list/listView';
-import { buildQueryFilters } from './list/rowFilters';
+import { buildQueryFilters, HAS_NO_TAGS } from './list/rowFilters';
 import { selectJsonValues } from './sqlHelpers';
 import { getTrashCutoff } from './trash';
 
@@ -23,27 +23,33 @@ export interface LibraryCounts {
   categoryLevels: Record<string, number>;
 }
 
-async function countExpiredPrompts(db: LibraryDatabase): Promise<number> {
+type CountColumn = 'promptCount' | 'untaggedCount';
+
+async function countExpiredPrompts(
+  db: LibraryDatabase,
+  column: CountColumn,
+): Promise<number> {
   const { promptCount } = await db.read
     .selectFrom('prompts')
     .select(eb => eb.fn.countAll<number>().as('promptCount'))
     .where('deletedAt', '<=', getTrashCutoff(db.getTime()))
+    .$if(column === 'untaggedCount', builder => builder.where(HAS_NO_TAGS))
     .executeTakeFirstOrThrow();
   return promptCount;
 }
 
-/** Reads maintained counts, so its cost does not depend on the number of prompts. */
-export async function getLibraryCounts(
+async function readCounts(
   db: LibraryDatabase,
+  column: CountColumn,
 ): Promise<LibraryCounts> {
   const [groups, tree, expiredCount] = await Promise.all([
     db.read
       .selectFrom('promptCounts')
       .selectAll()
-      .where('promptCount', '>', 0)
+      .where(column, '>', 0)
       .execute(),
     readCategoryTree(db.read),
-    countExpiredPrompts(db),
+    countExpiredPrompts(db, column),
   ]);
 
   const categoryIds = [...tree.nodesById.keys()];
@@ -55,7 +61,8 @@ export async function getLibraryCounts(
     uncategorized: 0,
     trash: 0,
   };
-  for (const { categoryId, promptCount, ...group } of groups) {
+  for (const group of groups) {
+    const { categoryId, [column]: promptCount } = group;
     if (group.isTrashed) {
       collections.trash += promptCount;
       continue;
@@ -81,11 +88,12 @@ export async function getLibraryCounts(
   return { collections, categories, categoryLevels };
 }
 
-async function countScope(
-  db: LibraryDatabase,
-  scope: LibraryScope,
-): Promise<number> {
-  const counts = await getLibraryCounts(db);
+/** Reads maintained counts, so its cost does not depend on the number of prompts. */
+export function getLibraryCounts(db: LibraryDatabase): Promise<LibraryCounts> {
+  return readCounts(db, 'promptCount');
+}
+
+function getScopeCount(counts: LibraryCounts, scope: LibraryScope): number {
   if (scope.type === 'collection') {
     return counts.collections[scope.collection];
   }
@@ -120,8 +128,8 @@ async function countTag(db: LibraryDatabase, tagId: string): Promise<number> {
 }
 
 /**
- * The drawer's views have maintained counts. Any other query is counted in short steps,
- * and stops between them once `signal` aborts.
+ * The drawer's views and "No tags" have maintained counts. Any other query is counted in
+ * short steps, and stops between them once `signal` aborts.
  */
 export async function countPrompts(
   db: LibraryDatabase,
@@ -132,9 +140,12 @@ export async function countPrompts(
   if (tagId !== undefined) {
     return countTag(db, tagId);
   }
+  if (query.search === '' && query.tagFilter.mode === 'none') {
+    return getScopeCount(await readCounts(db, 'untaggedCount'), query.scope);
+  }
   const { combined: filter } = await buildQueryFilters(db.read, query);
   if (!filter) {
-    return countScope(db, query.scope);
+    return getScopeCount(await getLibraryCounts(db), query.scope);
   }
   const view = await resolveListView(db, query);
   return countMatchingRows(db.read, { view, filter, signal });

@@ -27,7 +27,8 @@ export interface PageOptions {
   signal?: AbortSignal;
 }
 
-export const DEFAULT_PAGE_SIZE = 50;
+/** Four screens on a phone, and more than one on a tablet. */
+export const DEFAULT_PAGE_SIZE = 30;
 
 export async function listPrompts(
   db: LibraryDatabase,

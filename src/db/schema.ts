@@ -62,6 +62,8 @@ interface PromptCountsTable {
   aiImproved: SqlBoolean;
   isTrashed: SqlBoolean;
   promptCount: number;
+  /** How many of them have no tags. */
+  untaggedCount: number;
 }
 
 interface DraftsTable {

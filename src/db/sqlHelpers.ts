@@ -17,17 +17,26 @@ export function selectJsonValues<Value extends string | number>(
 }
 
 /**
- * Returns the `value` column of `subquery` in order. One JSON array crosses from
- * SQLite's thread several times faster than one object per row.
+ * `query` returns one row, whose `json` column holds an array. That crosses from
+ * SQLite's thread faster than one object per row.
  */
-export async function readValues<Value>(
+export async function readJsonArray<Item>(
+  kysely: LibraryKysely,
+  query: RawBuilder<{ json: string }>,
+): Promise<Item[]> {
+  const { rows } = await query.execute(kysely);
+  return JSON.parse(rows[0]?.json ?? '[]');
+}
+
+/** Returns the `value` column of `subquery` in order. */
+export function readValues<Value>(
   kysely: LibraryKysely,
   subquery: Expression<{ value: Value }>,
 ): Promise<Value[]> {
-  const { rows } = await sql<{
-    json: string;
-  }>`SELECT json_group_array(value) AS json FROM (${subquery})`.execute(kysely);
-  return JSON.parse(rows[0]?.json ?? '[]');
+  return readJsonArray(
+    kysely,
+    sql`SELECT json_group_array(value) AS json FROM (${subquery})`,
+  );
 }
 
 /** The assignments of an upsert that overwrites every column of `rows` except `keyColumn`. */

@@ -12,6 +12,7 @@ import { sortTags } from '../../core/tags';
 import type { LibraryKysely } from '../LibraryDatabase';
 import { HAS_UNSEEN_MERGE } from '../prompts';
 import type { SqlBoolean } from '../schema';
+import { readJsonArray } from '../sqlHelpers';
 import type { ListPosition, ListView, SqlFragment } from './listView';
 
 export interface PromptListItem {
@@ -32,20 +33,17 @@ export interface PromptListItem {
   deletedAt: number | null;
 }
 
-type ItemRow = ListPosition &
-  Pick<
-    PromptListItem,
-    'id' | 'title' | 'categoryId' | 'createdAt' | 'updatedAt' | 'deletedAt'
-  > & {
-    firstLine: string;
-    isFavorite: SqlBoolean;
-    aiImproved: SqlBoolean;
-    isTemplate: SqlBoolean;
-    hasUnseenMerge: SqlBoolean;
-    tagsJson: string;
-    /** A JSON pair: the excerpt's 1-based position in the body, and its text. */
-    excerptJson: string | null;
-  };
+type Flag = 'isFavorite' | 'aiImproved' | 'isTemplate' | 'hasUnseenMerge';
+
+interface ItemRow
+  extends
+    Omit<PromptListItem, Flag | 'titleHighlights' | 'preview'>,
+    Record<Flag, SqlBoolean>,
+    ListPosition {
+  firstLine: string;
+  /** `position` is 1-based. */
+  excerpt: [position: number, text: string] | null;
+}
 
 const MAX_EXCERPT_TERMS = 8;
 
@@ -72,10 +70,10 @@ function selectExcerpt(terms: readonly string[]): SqlFragment {
 
 function buildPreview(row: ItemRow, terms: readonly string[]): HighlightedText {
   const firstLine = { text: row.firstLine, highlights: [] };
-  if (row.excerptJson === null) {
+  if (row.excerpt === null) {
     return firstLine;
   }
-  const [position, excerpt]: [number, string] = JSON.parse(row.excerptJson);
+  const [position, excerpt] = row.excerpt;
   return buildPassage(excerpt, terms, position === 1) ?? firstLine;
 }
 
@@ -86,17 +84,23 @@ export async function readListItems(
   rowIds: readonly number[],
   terms: readonly string[],
 ): Promise<{ item: PromptListItem; position: ListPosition }[]> {
-  const { rows } = await sql<ItemRow>`
-    SELECT prompts.rowId, ${view.sortColumn} AS sortValue, prompts.id, title, firstLine,
-      categoryId, isFavorite, aiImproved, isTemplate, createdAt, updatedAt, deletedAt,
-      ${HAS_UNSEEN_MERGE} AS hasUnseenMerge,
-      (
+  const rows = await readJsonArray<ItemRow>(
+    kysely,
+    sql`SELECT json_group_array(json_object(
+      'rowId', prompts.rowId, 'sortValue', ${view.sortColumn}, 'id', prompts.id,
+      'title', title, 'firstLine', firstLine, 'categoryId', categoryId,
+      'isFavorite', isFavorite, 'aiImproved', aiImproved, 'isTemplate', isTemplate,
+      'createdAt', createdAt, 'updatedAt', updatedAt, 'deletedAt', deletedAt,
+      'hasUnseenMerge', ${HAS_UNSEEN_MERGE},
+      'tags', json((
         SELECT json_group_array(json_object('id', tags.id, 'name', name, 'color', color))
         FROM promptTags CROSS JOIN tags ON tags.id = tagId WHERE promptRowId = prompts.rowId
-      ) AS tagsJson,
-      ${terms.length > 0 ? selectExcerpt(terms) : null} AS excerptJson
+      )),
+      'excerpt', json(${terms.length > 0 ? selectExcerpt(terms) : null})
+    )) AS json
     FROM json_each(${JSON.stringify(rowIds)}) AS page
-    CROSS JOIN prompts ON prompts.rowId = page.value`.execute(kysely);
+    CROSS JOIN prompts ON prompts.rowId = page.value`,
+  );
 
   return rows.map(row => ({
     position: { rowId: row.rowId, sortValue: row.sortValue },
@@ -106,7 +110,7 @@ export async function readListItems(
       titleHighlights: findHighlights(row.title, terms),
       preview: buildPreview(row, terms),
       categoryId: row.categoryId,
-      tags: sortTags<Tag>(JSON.parse(row.tagsJson)),
+      tags: sortTags(row.tags),
       isFavorite: row.isFavorite === 1,
       aiImproved: row.aiImproved === 1,
       isTemplate: row.isTemplate === 1,

@@ -32,6 +32,9 @@ interface SearchTerm {
   tagIds: string[];
 }
 
+export const HAS_NO_TAGS = sql<boolean>`NOT EXISTS (
+  SELECT 1 FROM promptTags WHERE promptRowId = prompts.rowId)`;
+
 /** A few terms or tags narrow the candidates enough; each further one is another index read. */
 const MAX_CANDIDATE_SOURCES = 4;
 
@@ -56,7 +59,7 @@ function selectTaggedRows(tagIds: readonly string[]): SqlFragment {
 function buildTagFilter({ mode, tagIds }: TagFilter): RowFilter | null {
   if (mode === 'none') {
     return {
-      condition: sql`NOT EXISTS (SELECT 1 FROM promptTags WHERE promptRowId = prompts.rowId)`,
+      condition: HAS_NO_TAGS,
       selectCandidates: async () => null,
     };
   }

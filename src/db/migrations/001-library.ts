@@ -111,8 +111,26 @@ const LIST_INDEXES = ['updatedAt', 'createdAt', 'titleSortKey'].flatMap(
 
 function buildCountAdjustment(row: 'OLD' | 'NEW', delta: number): string {
   return `INSERT INTO promptCounts
-    VALUES (coalesce(${row}.categoryId, ''), ${row}.isFavorite, ${row}.aiImproved, ${row}.deletedAt IS NOT NULL, ${delta})
-    ON CONFLICT DO UPDATE SET promptCount = promptCount + excluded.promptCount;`;
+    VALUES (
+      coalesce(${row}.categoryId, ''), ${row}.isFavorite, ${row}.aiImproved, ${row}.deletedAt IS NOT NULL,
+      ${delta}, iif(EXISTS (SELECT 1 FROM promptTags WHERE promptRowId = ${row}.rowId), 0, ${delta})
+    )
+    ON CONFLICT DO UPDATE SET
+      promptCount = promptCount + excluded.promptCount,
+      untaggedCount = untaggedCount + excluded.untaggedCount;`;
+}
+
+/** The WHEN clause and body of a trigger that fires for a prompt's first or last tag link. */
+function buildUntaggedAdjustment(link: 'OLD' | 'NEW', delta: number): string {
+  return `WHEN NOT EXISTS (
+    SELECT 1 FROM promptTags WHERE promptRowId = ${link}.promptRowId AND tagId != ${link}.tagId
+  ) BEGIN
+    UPDATE promptCounts SET untaggedCount = untaggedCount + ${delta}
+    WHERE (categoryId, isFavorite, aiImproved, isTrashed) = (
+      SELECT coalesce(categoryId, ''), isFavorite, aiImproved, deletedAt IS NOT NULL
+      FROM prompts WHERE rowId = ${link}.promptRowId
+    );
+  END`;
 }
 
 // Triggers keep the drawer's counts correct for every writer, including sync and import.
@@ -123,6 +141,7 @@ const MAINTAINED_COUNTS = [
     aiImproved INTEGER NOT NULL,
     isTrashed INTEGER NOT NULL,
     promptCount INTEGER NOT NULL,
+    untaggedCount INTEGER NOT NULL,
     PRIMARY KEY (categoryId, isFavorite, aiImproved, isTrashed)
   ) STRICT, WITHOUT ROWID`,
 
@@ -153,6 +172,8 @@ const MAINTAINED_COUNTS = [
   WHEN (SELECT deletedAt IS NULL FROM prompts WHERE rowId = OLD.promptRowId) BEGIN
     UPDATE tags SET promptCount = promptCount - 1 WHERE id = OLD.tagId;
   END`,
+  `CREATE TRIGGER countFirstTagLink AFTER INSERT ON promptTags ${buildUntaggedAdjustment('NEW', -1)}`,
+  `CREATE TRIGGER countLastTagLink AFTER DELETE ON promptTags ${buildUntaggedAdjustment('OLD', 1)}`,
 ];
 
 // With detail=none a query cannot name a column, so titles have an index of their own.
