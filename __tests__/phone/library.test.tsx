@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
 import {
   enterText,
   expectHeading,
@@ -71,4 +72,14 @@ it('ends the selection on the back button', async () => {
   act(phone.pressBackButton);
 
   await expectHeading('All 1');
+});
+
+it('reuses its database connection after Android recreates the activity', async () => {
+  const phone = await launchApp([PROMPT]);
+
+  screen.unmount();
+  render(<App services={phone.services} />);
+
+  await expectHeading('All 1');
+  expect(phone.services.openSqlConnection).toHaveBeenCalledTimes(1);
 });

@@ -71,6 +71,8 @@ async function insertPrompts(connection, prompts) {
 export async function createTestPhone(prompts) {
   const connection = openNodeConnection();
   const promptIds = await insertPrompts(connection, prompts);
+  // An automatic backup would outlast its test.
+  const preferenceItems = { 'settings.backupHours': '0' };
   const linkEvents = createEventSource();
   const backEvents = createEventSource();
   const services: DeviceServices = {
@@ -84,12 +86,13 @@ export async function createTestPhone(prompts) {
       isOnline: () => false,
       subscribe: createEventSource().subscribe,
     },
-    openSqlConnection: async () => connection,
+    openSqlConnection: jest.fn(async () => connection),
     keychain: createMemoryKeychain(),
     preferences: {
-      // An automatic backup would outlast its test.
-      getAllItems: async () => ({ 'settings.backupHours': '0' }),
-      async setItem() {},
+      getAllItems: async () => ({ ...preferenceItems }),
+      async setItem(key, value) {
+        preferenceItems[key] = value;
+      },
     },
     clipboard: { setText: jest.fn(async () => {}) },
     files: createTemporaryFileStore(),
