@@ -28,6 +28,8 @@ export class ImproveSession {
   readonly store = createStore(() => INITIAL_SESSION_STATE);
   readonly dependencies: SessionDependencies;
   private abortController = new AbortController();
+  /** Ahead of the store's `streamedText`, which is throttled. */
+  private receivedText = '';
 
   /** Starts in Review if attempts are waiting, otherwise in Choose. */
   static async load(
@@ -74,12 +76,11 @@ export class ImproveSession {
 
   /** Takes effect at once: whatever the request returns afterwards is ignored. */
   stopRequest(): void {
-    const { step, streamedText } = this.store.getState();
-    if (step === 'wait') {
+    if (this.store.getState().step === 'wait') {
       this.abortController.abort();
       this.endRequest({
         kind: 'failure',
-        error: new ImproveError('cancelled', streamedText),
+        error: new ImproveError('cancelled', this.receivedText),
       });
     }
   }
@@ -130,6 +131,7 @@ export class ImproveSession {
       return;
     }
     this.abortController = new AbortController();
+    this.receivedText = '';
     const { signal } = this.abortController;
     const { choice, baseAttempt } = request;
     this.store.setState({
@@ -139,9 +141,9 @@ export class ImproveSession {
       notice: null,
     });
     const showStreamedText = throttle(
-      (streamedText: string) => this.store.setState({ streamedText }),
+      () => this.store.setState({ streamedText: this.receivedText }),
       STREAM_UPDATE_INTERVAL_MS,
-      { signal },
+      { signal, edges: ['trailing'] },
     );
 
     try {
@@ -152,7 +154,12 @@ export class ImproveSession {
         body: baseAttempt?.reviewedText ?? originalBody,
         originalBody,
         signal,
-        onText: showStreamedText,
+        onText: text => {
+          if (!signal.aborted) {
+            this.receivedText = text;
+            showStreamedText();
+          }
+        },
       });
       if (!signal.aborted) {
         this.receiveResult(originalBody, result);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { PROVIDER_NAMES } from '../../ai/providerMetadata';
@@ -25,6 +25,8 @@ export function WaitStep({ title, session }: WaitStepProps): ReactElement {
   const { colors } = useTheme();
   const copyText = useCopyText();
   const state = useStore(session.store);
+  // The texts mount in a later render, so laying them out does not delay sending the request.
+  const isTextVisible = useDeferredValue(true, false);
   const providerName =
     PROVIDER_NAMES[state.request?.choice.providerKind ?? 'builtin'];
   const partialText = getImproveError(state)?.partialText;
@@ -80,11 +82,13 @@ export function WaitStep({ title, session }: WaitStepProps): ReactElement {
               : progressLabel}
           </AppText>
         </View>
-        <CompareView
-          original={getSentOriginal(state)}
-          suggestion={partialText ?? state.streamedText}
-          isComplete={false}
-        />
+        {isTextVisible && (
+          <CompareView
+            original={getSentOriginal(state)}
+            suggestion={partialText ?? state.streamedText}
+            isComplete={false}
+          />
+        )}
       </View>
     </SheetContent>
   );
