@@ -1,5 +1,4 @@
 // The state machine of improving one prompt: Choose, Wait and Review. It never changes the prompt.
-import { throttle } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { ImproveError } from '../ai/ImproveError';
 import { buildFixInstruction } from '../ai/variableCheck';
@@ -21,15 +20,11 @@ import {
   type SessionState,
 } from './sessionState';
 
-const STREAM_UPDATE_INTERVAL_MS = 80;
-
 export class ImproveSession {
   readonly promptId: string;
   readonly store = createStore(() => INITIAL_SESSION_STATE);
   readonly dependencies: SessionDependencies;
   private abortController = new AbortController();
-  /** Ahead of the store's `streamedText`, which is throttled. */
-  private receivedText = '';
 
   /** Starts in Review if attempts are waiting, otherwise in Choose. */
   static async load(
@@ -76,11 +71,12 @@ export class ImproveSession {
 
   /** Takes effect at once: whatever the request returns afterwards is ignored. */
   stopRequest(): void {
-    if (this.store.getState().step === 'wait') {
+    const { step, streamedText } = this.store.getState();
+    if (step === 'wait') {
       this.abortController.abort();
       this.endRequest({
         kind: 'failure',
-        error: new ImproveError('cancelled', this.receivedText),
+        error: new ImproveError('cancelled', streamedText),
       });
     }
   }
@@ -131,7 +127,6 @@ export class ImproveSession {
       return;
     }
     this.abortController = new AbortController();
-    this.receivedText = '';
     const { signal } = this.abortController;
     const { choice, baseAttempt } = request;
     this.store.setState({
@@ -140,11 +135,6 @@ export class ImproveSession {
       streamedText: '',
       notice: null,
     });
-    const showStreamedText = throttle(
-      () => this.store.setState({ streamedText: this.receivedText }),
-      STREAM_UPDATE_INTERVAL_MS,
-      { signal, edges: ['trailing'] },
-    );
 
     try {
       await this.reloadPrompt();
@@ -156,8 +146,7 @@ export class ImproveSession {
         signal,
         onText: text => {
           if (!signal.aborted) {
-            this.receivedText = text;
-            showStreamedText();
+            this.store.setState({ streamedText: text });
           }
         },
       });
@@ -168,8 +157,6 @@ export class ImproveSession {
       if (!signal.aborted) {
         this.endRequest({ kind: 'failure', error });
       }
-    } finally {
-      showStreamedText.cancel();
     }
   }
 

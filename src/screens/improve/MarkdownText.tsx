@@ -11,11 +11,15 @@ export const MarkdownText = memo(({ text }: { text: string }): ReactElement => {
   const styles = useStyles();
   return (
     <AppText variant="secondary" style={styles.text}>
-      {splitMarkdown(text).map((span, index) => (
-        <Text key={index} style={styles[span.kind]}>
-          <VariableSpans text={span.text} />
-        </Text>
-      ))}
+      {splitMarkdown(text).map((span, index) =>
+        span.kind === 'plain' ? (
+          <VariableSpans key={index} text={span.text} />
+        ) : (
+          <Text key={index} style={styles[span.kind]}>
+            <VariableSpans text={span.text} />
+          </Text>
+        ),
+      )}
       {/* An empty last line has no height. */}
       {text.endsWith('\n') && ' '}
     </AppText>
@@ -24,7 +28,6 @@ export const MarkdownText = memo(({ text }: { text: string }): ReactElement => {
 
 const useStyles = createStylesHook(({ colors }) => ({
   text: { minHeight: TEXT_VARIANTS.secondary.lineHeight / 2 },
-  plain: {},
   marker: { color: colors.mutedText },
   bold: { fontWeight: '700' },
   italic: { fontStyle: 'italic' },

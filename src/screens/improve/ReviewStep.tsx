@@ -1,5 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { PROVIDER_NAMES } from '../../ai/providerMetadata';
@@ -12,6 +18,7 @@ import { TextField } from '../../components/TextField';
 import { getDisplayTitle } from '../../core/promptSummary';
 import type { ProviderKind } from '../../core/records';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { ImproveSession } from '../../improve/ImproveSession';
 import { getSelectedAttempt } from '../../improve/sessionState';
 import { SPACING } from '../../theme/layout';
@@ -29,6 +36,8 @@ const VIEW_OPTIONS = [
   { value: 'changes', label: 'Changes' },
   { value: 'edit', label: 'Edit' },
 ] as const;
+
+const SHORT_WINDOW_HEIGHT = 700;
 
 type ReviewView = (typeof VIEW_OPTIONS)[number]['value'];
 
@@ -54,6 +63,8 @@ export function ReviewStep({
   const [isSuggestionFocused, setIsSuggestionFocused] = useState(false);
   // A small phone has about 240 points above the keyboard, so only the focused field's controls stay.
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { hasEditorColumn: isWide } = useWindowLayout();
   const { originalBody, reviewedText, providerKind, model } = attempt;
   const variableCheck = checkVariables(originalBody, reviewedText);
   useAnnouncement('Suggestion ready');
@@ -64,15 +75,21 @@ export function ReviewStep({
     ) : (
       <>
         <NoticeBanner session={session} />
-        <RefineBar session={session} />
-        {!isKeyboardVisible && (
-          <DecisionButtons
-            session={session}
-            hasWarning={variableCheck.hasWarning}
-            onImproveAgain={() => onImproveAgain(providerKind)}
-            onFinish={onFinish}
-          />
-        )}
+        <View style={[styles.actions, isWide && styles.row]}>
+          <View style={isWide && styles.fill}>
+            <RefineBar session={session} />
+          </View>
+          {!isKeyboardVisible && (
+            <View style={isWide && styles.fill}>
+              <DecisionButtons
+                session={session}
+                hasWarning={variableCheck.hasWarning}
+                onImproveAgain={() => onImproveAgain(providerKind)}
+                onFinish={onFinish}
+              />
+            </View>
+          )}
+        </View>
       </>
     );
 
@@ -104,29 +121,39 @@ export function ReviewStep({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.body}
       >
-        <View style={styles.controls}>
-          {onSkip && (
-            <AppText
-              variant="rowTitle"
-              numberOfLines={1}
-              style={styles.promptTitle}
-            >
-              {getDisplayTitle(promptTitle)}
-            </AppText>
-          )}
-          <ReviewSummary
-            key={attempt.id}
-            attempt={attempt}
-            variableCheck={variableCheck}
-            onFix={() => session.fixVariables()}
-          />
-          {!isKeyboardVisible && (
-            <SegmentedControl
-              label="View"
-              options={VIEW_OPTIONS}
-              value={view}
-              onChange={setView}
+        <View
+          style={[
+            styles.controls,
+            isWide && styles.row,
+            isKeyboardVisible && isShort && styles.hidden,
+          ]}
+        >
+          <View style={[styles.controls, isWide && styles.fill]}>
+            {onSkip && (
+              <AppText
+                variant="rowTitle"
+                numberOfLines={1}
+                style={styles.promptTitle}
+              >
+                {getDisplayTitle(promptTitle)}
+              </AppText>
+            )}
+            <ReviewSummary
+              key={attempt.id}
+              attempt={attempt}
+              variableCheck={variableCheck}
+              onFix={() => session.fixVariables()}
             />
+          </View>
+          {!isKeyboardVisible && (
+            <View style={isWide && styles.fill}>
+              <SegmentedControl
+                label="View"
+                options={VIEW_OPTIONS}
+                value={view}
+                onChange={setView}
+              />
+            </View>
           )}
         </View>
         <View
@@ -182,5 +209,8 @@ const styles = StyleSheet.create({
   view: { flexGrow: 1, minHeight: 140 },
   spaced: { marginTop: SPACING.md },
   compact: { minHeight: 72 },
+  actions: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  hidden: { display: 'none' },
   fill: { flex: 1 },
 });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import type { ImproveSession } from '../../improve/ImproveSession';
 import { getImproveError } from '../../improve/sessionState';
@@ -8,6 +7,7 @@ import { NoticeBanner } from './NoticeBanner';
 import { ReviewStep } from './ReviewStep';
 import { PromptSummaryCard } from './SummaryCard';
 import type { ChoiceForm } from './useChoiceForm';
+import { useThrottledSessionState } from './useThrottledSessionState';
 import { WaitStep } from './WaitStep';
 
 interface SessionContentProps {
@@ -28,7 +28,7 @@ export function SessionContent({
   onSkip,
   onFinish,
 }: SessionContentProps): ReactElement {
-  const state = useStore(session.store);
+  const state = useThrottledSessionState(session);
 
   if (state.step === 'wait' || getImproveError(state)?.partialText) {
     return <WaitStep title={title} session={session} />;

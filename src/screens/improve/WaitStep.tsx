@@ -1,6 +1,5 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { PROVIDER_NAMES } from '../../ai/providerMetadata';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -14,6 +13,7 @@ import { CompareView } from './CompareView';
 import { NoticeBanner } from './NoticeBanner';
 import { TapGuard } from './TapGuard';
 import { useCopyText } from './useCopyText';
+import { useThrottledSessionState } from './useThrottledSessionState';
 
 interface WaitStepProps {
   title: string;
@@ -24,9 +24,7 @@ interface WaitStepProps {
 export function WaitStep({ title, session }: WaitStepProps): ReactElement {
   const { colors } = useTheme();
   const copyText = useCopyText();
-  const state = useStore(session.store);
-  // The texts mount in a later render, so laying them out does not delay sending the request.
-  const isTextVisible = useDeferredValue(true, false);
+  const state = useThrottledSessionState(session);
   const providerName =
     PROVIDER_NAMES[state.request?.choice.providerKind ?? 'builtin'];
   const partialText = getImproveError(state)?.partialText;
@@ -82,13 +80,11 @@ export function WaitStep({ title, session }: WaitStepProps): ReactElement {
               : progressLabel}
           </AppText>
         </View>
-        {isTextVisible && (
-          <CompareView
-            original={getSentOriginal(state)}
-            suggestion={partialText ?? state.streamedText}
-            isComplete={false}
-          />
-        )}
+        <CompareView
+          original={getSentOriginal(state)}
+          suggestion={partialText ?? state.streamedText}
+          isComplete={false}
+        />
       </View>
     </SheetContent>
   );
