@@ -1,94 +1,15 @@
-import { sumBy } from 'es-toolkit';
+// How many prompts match a LibraryQuery.
 import { sql } from 'kysely';
-import { getSubtreeIds } from '../core/categoryTree';
-import type {
-  Collection,
-  LibraryQuery,
-  LibraryScope,
-} from '../core/libraryQuery';
-import { readCategoryTree } from './categories';
+import type { LibraryQuery, LibraryScope } from '../core/libraryQuery';
 import type { LibraryDatabase } from './LibraryDatabase';
 import { countMatchingRows } from './list/findMatchingRows';
 import { resolveListView } from './list/listView';
-import { buildQueryFilters, HAS_NO_TAGS } from './list/rowFilters';
+import { readCounts, type LibraryCounts } from './list/maintainedCounts';
+import { buildQueryFilters } from './list/rowFilters';
 import { selectJsonValues } from './sqlHelpers';
-import { getTrashCutoff } from './trash';
 
-/** Only `collections.trash` counts prompts in Trash. Tags carry their counts in listTags. */
-export interface LibraryCounts {
-  collections: Record<Collection, number>;
-  /** By category id, including descendants. */
-  categories: Record<string, number>;
-  /** By category id, without descendants. */
-  categoryLevels: Record<string, number>;
-}
+export type { LibraryCounts };
 
-type CountColumn = 'promptCount' | 'untaggedCount';
-
-async function countExpiredPrompts(
-  db: LibraryDatabase,
-  column: CountColumn,
-): Promise<number> {
-  const { promptCount } = await db.read
-    .selectFrom('prompts')
-    .select(eb => eb.fn.countAll<number>().as('promptCount'))
-    .where('deletedAt', '<=', getTrashCutoff(db.getTime()))
-    .$if(column === 'untaggedCount', builder => builder.where(HAS_NO_TAGS))
-    .executeTakeFirstOrThrow();
-  return promptCount;
-}
-
-async function readCounts(
-  db: LibraryDatabase,
-  column: CountColumn,
-): Promise<LibraryCounts> {
-  const [groups, tree, expiredCount] = await Promise.all([
-    db.read
-      .selectFrom('promptCounts')
-      .selectAll()
-      .where(column, '>', 0)
-      .execute(),
-    readCategoryTree(db.read),
-    countExpiredPrompts(db, column),
-  ]);
-
-  const categoryIds = [...tree.nodesById.keys()];
-  const categoryLevels = Object.fromEntries(categoryIds.map(id => [id, 0]));
-  const collections = {
-    all: 0,
-    favorites: 0,
-    aiImproved: 0,
-    uncategorized: 0,
-    trash: 0,
-  };
-  for (const group of groups) {
-    const { categoryId, [column]: promptCount } = group;
-    if (group.isTrashed) {
-      collections.trash += promptCount;
-      continue;
-    }
-    collections.all += promptCount;
-    collections.favorites += group.isFavorite ? promptCount : 0;
-    collections.aiImproved += group.aiImproved ? promptCount : 0;
-    if (categoryId === '') {
-      collections.uncategorized += promptCount;
-    } else {
-      categoryLevels[categoryId] =
-        (categoryLevels[categoryId] ?? 0) + promptCount;
-    }
-  }
-  collections.trash -= expiredCount;
-
-  const categories = Object.fromEntries(
-    categoryIds.map(categoryId => [
-      categoryId,
-      sumBy(getSubtreeIds(tree, categoryId), id => categoryLevels[id] ?? 0),
-    ]),
-  );
-  return { collections, categories, categoryLevels };
-}
-
-/** Reads maintained counts, so its cost does not depend on the number of prompts. */
 export function getLibraryCounts(db: LibraryDatabase): Promise<LibraryCounts> {
   return readCounts(db, 'promptCount');
 }
