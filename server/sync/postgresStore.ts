@@ -76,7 +76,7 @@ async function writeChanges(
     with written_records as (
       insert into sync_records
       select * from json_populate_recordset(null::sync_records, ${JSON.stringify(recordRows)})
-      on conflict (record_key, account_id) do update set
+      on conflict (account_id, record_key) do update set
         revision = excluded.revision,
         first_group_key = excluded.first_group_key,
         second_group_key = excluded.second_group_key,
@@ -99,12 +99,19 @@ function createTransaction(
   accountId: string,
   head: AccountHead,
 ): SyncTransaction {
-  function selectDocuments(
+  /**
+   * One index lookup per key; `offset 0` keeps the planner from rewriting it. Given `= any(keys)`,
+   * it scans all rows of an account that is larger than the table's statistics suggest.
+   */
+  function lookUpRows(
+    table: string,
     column: string,
     keys: string[],
   ): RawBuilder<unknown> {
-    return sql`select document from sync_records
-      where account_id = ${accountId} and ${sql.id(column)} = any(${keys})`;
+    return sql`unnest(${keys}::text[]) as lookup_key, lateral (
+      select * from ${sql.id(table)}
+      where account_id = ${accountId} and ${sql.id(column)} = lookup_key offset 0
+    ) matches`;
   }
 
   return {
@@ -121,17 +128,16 @@ function createTransaction(
         item_id: string;
         conflict_reason: ItemOutcome;
       }>`
-        select item_id, conflict_reason from sync_receipts
-        where account_id = ${accountId} and item_id = any(${itemIds})`.execute(
+        select item_id, conflict_reason from ${lookUpRows('sync_receipts', 'item_id', itemIds)}`.execute(
         db,
       );
       return new Map(rows.map(row => [row.item_id, row.conflict_reason]));
     },
     async findRecords({ recordKeys, groupKeys }) {
       const { rows } = await sql<{ document: string }>`
-        ${selectDocuments('record_key', recordKeys)}
-        union all ${selectDocuments('first_group_key', groupKeys)}
-        union all ${selectDocuments('second_group_key', groupKeys)}`.execute(
+        select document from ${lookUpRows('sync_records', 'record_key', recordKeys)}
+        union all select document from ${lookUpRows('sync_records', 'first_group_key', groupKeys)}
+        union all select document from ${lookUpRows('sync_records', 'second_group_key', groupKeys)}`.execute(
         db,
       );
       return rows.map(row => parseRecord(row.document));
@@ -172,8 +178,9 @@ async function readPage(
           order by revision rows between unbounded preceding and 1 preceding
         ) as preceding_bytes
       from sync_records
-      where account_id = ${accountId} and revision > ${since}
-      order by revision limit ${maxRecordCount}
+      where account_id = ${accountId} and revision > 0 and revision > ${since}
+      -- An opaque limit makes the planner read the index in order, instead of sorting every later row.
+      order by revision limit (select ${maxRecordCount}::int)
     ) page on coalesce(page.preceding_bytes, 0) < ${targetByteCount}
     where head.account_id = ${accountId}
     order by page.revision`.execute(db);

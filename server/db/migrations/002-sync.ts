@@ -19,9 +19,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       trashed_at bigint,
       document text not null,
       body text,
-      primary key (record_key, account_id)
+      primary key (account_id, record_key)
     );
-    create unique index on sync_records (account_id, revision);
+    -- The predicate is always true. It keeps the planner from using this index for lookups by key.
+    create unique index on sync_records (account_id, revision) where revision > 0;
     create index on sync_records (first_group_key, account_id) where first_group_key is not null;
     create index on sync_records (second_group_key, account_id) where second_group_key is not null;
     create index on sync_records (trashed_at) where trashed_at is not null;
