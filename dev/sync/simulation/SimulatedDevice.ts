@@ -11,7 +11,7 @@ import type { RestorableConnection } from './RestorableConnection';
 import { readDeviceSnapshot, type LibrarySnapshot } from './snapshots';
 import { getTextKeys, listTextKeys } from './TextOracle';
 
-export class SimulatedNetworkError extends Error {}
+class SimulatedNetworkError extends Error {}
 
 export type SyncRequest = { push: PushRequest } | { pull: PullRequest };
 
@@ -60,16 +60,19 @@ export class SimulatedDevice {
     return (this.snapshot ??= readDeviceSnapshot(this.connection));
   }
 
-  listHeldTextKeys(): string[] {
-    const parkedVersions = this.connection.selectRows<
+  /** The text of the `merge` versions that are parked or queued, and so not on the server. */
+  listUnsentMergeKeys(): string[] {
+    const versions = this.connection.selectRows<
       PromptText & { promptId: string }
     >(`
       SELECT recordId AS promptId, payload ->> '$.version.title' AS title, payload ->> '$.version.body' AS body
-      FROM syncParkedItems`);
-    return [
-      ...listTextKeys(this.getSnapshot()),
-      ...parkedVersions.flatMap(getTextKeys),
-    ];
+      FROM (SELECT recordId, payload FROM syncParkedItems UNION SELECT recordId, payload FROM syncQueue)
+      WHERE payload ->> '$.version.source' = 'merge'`);
+    return versions.flatMap(getTextKeys);
+  }
+
+  listHeldTextKeys(): string[] {
+    return [...listTextKeys(this.getSnapshot()), ...this.listUnsentMergeKeys()];
   }
 
   startCycle(): Promise<void> {

@@ -54,6 +54,11 @@ export class TextOracle {
     }
   }
 
+  /** A device's restore can erase the only `merge` version of a text that other versions also hold. */
+  recordErasedMarks(keys: string[]): void {
+    keys.forEach(key => this.overwrittenKeys.add(key));
+  }
+
   /** Returns the number of texts that had to survive. */
   checkFinalState(snapshot: LibrarySnapshot, canPrune: boolean): number {
     // Text in Trash counts as lost, because it will be purged.

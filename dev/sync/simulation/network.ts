@@ -18,7 +18,7 @@ import type { SimulationState } from './SimulationState';
 const MAX_REQUESTS_PER_CYCLE = 1_000;
 const REJECTION_PROBABILITY = 0.08;
 
-export async function sendToServer(
+async function sendToServer(
   { server: { service, accountId } }: SimulationState,
   request: SyncRequest,
 ): Promise<PromiseSettledResult<unknown>> {
