@@ -15,6 +15,7 @@ import {
 } from '@codemirror/state';
 import {
   EditorView,
+  gutters,
   highlightActiveLineGutter,
   keymap,
   lineNumbers,
@@ -65,6 +66,8 @@ const extensions: Extension = [
   bodyLimit,
   history(),
   lineNumbers(),
+  // Lines wrap, so the gutter need not be sticky, which costs a compositing layer.
+  gutters({ fixed: false }),
   highlightActiveLineGutter(),
   // Quotes are left out: in prose most are apostrophes.
   EditorState.languageData.of(() => [
