@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import {
@@ -12,6 +13,14 @@ configure({ asyncUtilTimeout: 10_000 });
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
+// The query cache's garbage collection timers must not keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 // Database reads resolve between a test's steps, which React reports.
 const ACT_WARNING = 'not wrapped in act';
