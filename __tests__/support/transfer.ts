@@ -74,7 +74,7 @@ export function importRecords(db, records, options = {}) {
   );
 }
 
-export async function readFileText(file) {
+async function readFileText(file) {
   return Buffer.from(await file.readBytes(0, file.byteCount)).toString();
 }
 

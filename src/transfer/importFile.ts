@@ -1,4 +1,4 @@
-// Import and restore. Each page commits by itself, and running a file again adds nothing twice,
+// Import and restore. Pages commit in groups, and running a file again adds nothing twice,
 // so an interrupted run is finished by repeating it.
 import { asyncNoop } from 'es-toolkit';
 import type {
@@ -39,6 +39,49 @@ const CHANGED_TOPICS: ChangeTopic[] = [
   'presets',
 ];
 
+const MAX_PAGES_PER_COMMIT = 8;
+/** A commit takes one more page for each this many pages before it. */
+const COMMIT_GROWTH_INTERVAL = 5;
+
+/**
+ * Every commit rewrites index pages across the whole library, so commits of a fixed size
+ * would make a large import slower for each prompt.
+ */
+async function* groupPages(
+  pages: AsyncIterable<PromptPage>,
+): AsyncGenerator<PromptPage[]> {
+  let group: PromptPage[] = [];
+  let earlierPageCount = 0;
+  for await (const page of pages) {
+    group.push(page);
+    if (
+      group.length === MAX_PAGES_PER_COMMIT ||
+      group.length > earlierPageCount / COMMIT_GROWTH_INTERVAL
+    ) {
+      yield group;
+      earlierPageCount += group.length;
+      group = [];
+    }
+  }
+  if (group.length > 0) {
+    yield group;
+  }
+}
+
+function preparePage(
+  { crypto }: WriteTransaction,
+  page: PromptPage,
+): IncomingPage {
+  return {
+    outline: page.outline ?? EMPTY_OUTLINE,
+    prompts: page.prompts.map(prompt => ({
+      ...prompt,
+      id: prompt.id ?? crypto.createUuid(),
+      contentHash: computeContentHash(crypto, prompt),
+    })),
+  };
+}
+
 async function writePages(
   db: LibraryDatabase,
   pages: AsyncIterable<PromptPage>,
@@ -47,20 +90,23 @@ async function writePages(
 ): Promise<ImportResult> {
   const run = createImportRun();
   try {
-    for await (const page of pages) {
+    for await (const group of groupPages(pages)) {
       if (signal?.aborted) {
         break;
       }
-      const outline = page.outline ?? EMPTY_OUTLINE;
-      const prompts = page.prompts.map(prompt => ({
-        ...prompt,
-        id: prompt.id ?? db.crypto.createUuid(),
-        contentHash: computeContentHash(db.crypto, prompt),
-      }));
-      await db.write([], tx => writePage(tx, { prompts, outline }, run));
-      run.result.errors.push(...page.errors);
-      run.result.damagedEntryCount = outline.damagedEntryCount ?? 0;
-      await reportProgress(onProgress, page.fraction);
+      let fraction = 0;
+      await db.write([], async tx => {
+        for (const [index, page] of group.entries()) {
+          if (index > 0) {
+            await reportProgress(onProgress, fraction);
+          }
+          await writePage(tx, preparePage(tx, page), run);
+          run.result.errors.push(...page.errors);
+          run.result.damagedEntryCount = page.outline?.damagedEntryCount ?? 0;
+          fraction = page.fraction;
+        }
+      });
+      await reportProgress(onProgress, fraction);
     }
     return run.result;
   } finally {

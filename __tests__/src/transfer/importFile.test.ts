@@ -169,6 +169,12 @@ test('progress rises in steps to 1', async () => {
   expect(fractions.at(-1)).toBe(1);
 });
 
+test('a file long enough for commits of several pages is imported whole', async () => {
+  await importRecords(db, createRecords(3700));
+
+  expect((await getLibraryCounts(db)).collections.all).toBe(3700);
+});
+
 test('subscribers are notified once, not for each page', async () => {
   const listener = jest.fn();
   db.subscribe(listener);
