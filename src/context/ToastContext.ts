@@ -10,6 +10,8 @@ export interface ToastController {
   showToast(message: string, action?: ToastAction): void;
   /** Displays getUserMessage(error). */
   showError(error: unknown): void;
+  /** Displays a spinner while a slow operation is pending, and passes on its outcome. */
+  showProgress<Result>(operation: Promise<Result>): Promise<Result>;
 }
 
 export const [ToastContext, useToast] =

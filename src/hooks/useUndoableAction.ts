@@ -18,7 +18,7 @@ const MAX_UNDO_ENTRIES = 10;
 /** Returns a function that reverts an entry of the undo stack, at most once. */
 export function useUndo(): (entry: UndoEntry) => Promise<void> {
   const undoStack = useUndoStack();
-  const { showToast, showError } = useToast();
+  const { showToast, showError, showProgress } = useToast();
 
   return useCallback(
     async entry => {
@@ -29,7 +29,7 @@ export function useUndo(): (entry: UndoEntry) => Promise<void> {
         entries: entries.filter(other => other !== entry),
       }));
       try {
-        await entry.undo();
+        await showProgress(entry.undo());
         showToast(`Undid ${entry.name}`);
       } catch (error) {
         // A refusal is final; any other failure can be retried.
@@ -41,7 +41,7 @@ export function useUndo(): (entry: UndoEntry) => Promise<void> {
         showError(error);
       }
     },
-    [undoStack, showToast, showError],
+    [undoStack, showToast, showError, showProgress],
   );
 }
 
@@ -55,12 +55,12 @@ export function useUndoableAction(): (
   const db = useLibraryDatabase();
   const undoStack = useUndoStack();
   const undoEntry = useUndo();
-  const { showToast, showError } = useToast();
+  const { showToast, showError, showProgress } = useToast();
 
   return useCallback(
     async ({ name, perform, getMessage }) => {
       try {
-        const { changedCount, undo } = await perform(db);
+        const { changedCount, undo } = await showProgress(perform(db));
         if (changedCount === 0) {
           showToast('Nothing to change');
           return true;
@@ -79,6 +79,6 @@ export function useUndoableAction(): (
         return false;
       }
     },
-    [db, undoStack, undoEntry, showToast, showError],
+    [db, undoStack, undoEntry, showToast, showError, showProgress],
   );
 }

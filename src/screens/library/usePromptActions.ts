@@ -30,7 +30,7 @@ export function usePromptActions(): PromptActions {
   const trashPrompts = useTrashPrompts();
   const flushEditor = useFlushEditor();
   const { confirmDestructiveAction } = useDialogs();
-  const { showToast, showError } = useToast();
+  const { showToast, showError, showProgress } = useToast();
 
   return useMemo(() => {
     async function confirmAndPurge(
@@ -50,7 +50,8 @@ export function usePromptActions(): PromptActions {
         return false;
       }
       try {
-        showToast(`Deleted ${formatCount(await purge(), 'prompt')} forever`);
+        const deletedCount = await showProgress(purge());
+        showToast(`Deleted ${formatCount(deletedCount, 'prompt')} forever`);
         return true;
       } catch (error) {
         showError(error);
@@ -105,5 +106,6 @@ export function usePromptActions(): PromptActions {
     confirmDestructiveAction,
     showToast,
     showError,
+    showProgress,
   ]);
 }

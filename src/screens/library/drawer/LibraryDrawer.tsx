@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
@@ -25,6 +25,9 @@ interface LibraryDrawerProps {
   onNavigate(): void;
 }
 
+/** A closed drawer renders its rows after the list, so that it does not slow the launch. */
+const HIDDEN_RENDER_DELAY_MS = 1_000;
+
 function isTrashScope(scope: LibraryScope): boolean {
   return scope.type === 'collection' && scope.collection === 'trash';
 }
@@ -40,6 +43,15 @@ export const LibraryDrawer = memo(
     const [, setTagFilter] = usePreference(TAG_FILTER_PREFERENCE);
     const [movedCategory, showMoveSheet] = useState<CategoryNode | null>(null);
     const [recoloredTag, showColorSheet] = useState<Tag | null>(null);
+
+    const [isLaunchComplete, setIsLaunchComplete] = useState(false);
+    useEffect(() => {
+      const timer = setTimeout(
+        () => setIsLaunchComplete(true),
+        HIDDEN_RENDER_DELAY_MS,
+      );
+      return () => clearTimeout(timer);
+    }, []);
 
     const openView = useLatestCallback(
       (scope: LibraryScope, tagIds: string[] = []) => {
@@ -81,7 +93,7 @@ export const LibraryDrawer = memo(
           Cuefolio
         </AppText>
         <DrawerNavigationContext value={drawerNavigation}>
-          <DrawerList />
+          {(isVisible || isLaunchComplete) && <DrawerList />}
         </DrawerNavigationContext>
         <View style={styles.footer}>
           <SyncStatusLabel />

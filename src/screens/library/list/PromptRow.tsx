@@ -1,9 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Checkbox } from '../../../components/Checkbox';
 import { HighlightPressable } from '../../../components/HighlightPressable';
-import { IconButton } from '../../../components/IconButton';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { getDisplayTitle } from '../../../core/promptSummary';
 import { SPACING } from '../../../theme/layout';
@@ -13,6 +13,7 @@ import {
   PromptSummary,
   type PromptSummaryProps,
 } from './PromptSummary';
+import { RowButtons } from './RowButtons';
 import { SwipeActions } from './SwipeActions';
 import type { RowActions } from './useRowActions';
 
@@ -35,6 +36,7 @@ export const PromptRow = memo(
       state.selectedIds.has(prompt.id),
     );
     const isTrashed = prompt.deletedAt !== null;
+    const getPrompt = useLatestCallback(() => prompt);
 
     return (
       <View role="listitem">
@@ -67,36 +69,12 @@ export const PromptRow = memo(
           {/* Beside the row's button, not inside it: a screen reader cannot reach nested buttons. */}
           {!isSelecting && (
             <View style={[styles.buttons, isCompact && styles.compactButtons]}>
-              {isTrashed ? (
-                <>
-                  <IconButton
-                    label="Restore"
-                    icon="arrow-undo-outline"
-                    onPress={() => actions.restorePrompts([prompt.id])}
-                  />
-                  <IconButton
-                    label="Delete forever"
-                    icon="trash-outline"
-                    color="danger"
-                    onPress={() => actions.deleteForever([prompt.id])}
-                  />
-                </>
-              ) : (
-                <>
-                  <IconButton
-                    label="Favorite"
-                    isChecked={prompt.isFavorite}
-                    icon={prompt.isFavorite ? 'star' : 'star-outline'}
-                    color={prompt.isFavorite ? 'accent' : 'mutedText'}
-                    onPress={() => actions.toggleFavorite(prompt)}
-                  />
-                  <IconButton
-                    label="Copy"
-                    icon="copy-outline"
-                    onPress={() => actions.copyPrompt(prompt.id)}
-                  />
-                </>
-              )}
+              <RowButtons
+                isTrashed={isTrashed}
+                isFavorite={prompt.isFavorite}
+                actions={actions}
+                getPrompt={getPrompt}
+              />
             </View>
           )}
           <View style={styles.separator} />
