@@ -1,6 +1,6 @@
 // The step that import and restore share: adding prompts that the library lacks.
 import { memoize } from 'es-toolkit';
-import type { Tag } from '../../core/records';
+import { TAG_COLORS, type Tag } from '../../core/records';
 import { isSameText } from '../../core/saveRule';
 import { buildTag } from '../../core/tags';
 import {
@@ -28,7 +28,7 @@ export interface IncomingPrompt extends ParsedPrompt {
 /** The state that one import or restore carries from page to page. */
 export interface ImportRun {
   result: ImportResult;
-  /** buildTag, memoized because it hashes the name. */
+  /** Builds each name's tag once, cycling through the colors. An existing tag keeps its own. */
   getTag(name: string): Tag;
   hasAppliedOutline: boolean;
 }
@@ -39,9 +39,12 @@ export interface IncomingPage {
 }
 
 export function createImportRun(): ImportRun {
+  let tagCount = 0;
   return {
     result: createImportResult(),
-    getTag: memoize((name: string) => buildTag(name)),
+    getTag: memoize((name: string) =>
+      buildTag(name, TAG_COLORS[tagCount++ % TAG_COLORS.length]),
+    ),
     hasAppliedOutline: false,
   };
 }
