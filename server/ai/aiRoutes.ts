@@ -97,7 +97,9 @@ async function sendEventStream(
     if (!hasStarted || !(error instanceof HttpError)) {
       throw error;
     }
-    reply.log.warn({ err: error.cause }, 'stream failed');
+    if (error.code !== 'cancelled') {
+      reply.log.warn({ err: error.cause }, 'stream failed');
+    }
     writeEvent({ code: error.code });
   } finally {
     stream.end();

@@ -37,7 +37,11 @@ export function ScreenHeader({
 
   return (
     <HeaderRow>
-      <RoundButton label="Back" icon="chevron-back" onPress={onBack ?? goBack} />
+      <RoundButton
+        label="Back"
+        icon="chevron-back"
+        onPress={onBack ?? goBack}
+      />
       <View style={styles.titles}>
         {overline ? (
           <AppText
