@@ -2,23 +2,27 @@ import { useEffect, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { countText, type TextCounts } from '../text/countText';
 
-const DEBOUNCE_MS = 300;
+export const COUNT_DEBOUNCE_MS = 300;
 
 /**
  * Counts `text` on mount, then after each pause. Returns null until the first result, and the
  * previous result while recounting.
  */
 export function useTextCounts(text: string): TextCounts | null {
-  const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
+  const [debouncedText] = useDebounce(text, COUNT_DEBOUNCE_MS);
+  return useSettledTextCounts(debouncedText === text ? text : null);
+}
+
+/** For a caller that debounces by itself. A null `text` stops counting and keeps the last result. */
+export function useSettledTextCounts(text: string | null): TextCounts | null {
   const [counts, setCounts] = useState<TextCounts | null>(null);
-  const isSettled = debouncedText === text;
 
   useEffect(() => {
-    if (!isSettled) {
+    if (text === null) {
       return undefined;
     }
     const controller = new AbortController();
-    countText(debouncedText, controller.signal)
+    countText(text, controller.signal)
       // Without the tokenizer there is no count to display; the next edit tries again.
       .catch(() => null)
       .then(result => {
@@ -27,7 +31,7 @@ export function useTextCounts(text: string): TextCounts | null {
         }
       });
     return () => controller.abort();
-  }, [debouncedText, isSettled]);
+  }, [text]);
 
   return counts;
 }

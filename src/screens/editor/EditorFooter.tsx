@@ -8,8 +8,9 @@ import { formatCount } from '../../core/formatCount';
 import { getPromptSyncState } from '../../db/sync/syncSummary';
 import { getSaveState } from '../../editor/editorDocument';
 import { useLibraryQuery } from '../../hooks/useLibraryQuery';
-import { useTextCounts } from '../../hooks/useTextCounts';
+import { useSettledTextCounts } from '../../hooks/useTextCounts';
 import { SPACING } from '../../theme/layout';
+import { useSettledBody } from './useSettledBody';
 
 const SAVE_LABELS = {
   editing: { text: 'Editing', icon: null, color: 'mutedText' },
@@ -39,10 +40,8 @@ export function EditorFooter({ promptId }: { promptId: string }): ReactElement {
   );
 }
 
-/** The only component that renders on each keystroke in the body. */
 function TextCountsLabel({ promptId }: { promptId: string }): ReactElement {
-  const body = useDocumentValue(promptId, document => document.text.body);
-  const counts = useTextCounts(body ?? '');
+  const counts = useSettledTextCounts(useSettledBody(promptId));
   return (
     <AppText variant="caption" color="mutedText" style={styles.counts}>
       {counts &&

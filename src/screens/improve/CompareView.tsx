@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { zip } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { createStylesHook } from '../../context/ThemeContext';
@@ -44,6 +43,19 @@ function createStackedRows(side: Side, body: string): Cell[][] {
   return [null, ...splitIntoBlocks(body), ''].map(text => [{ side, text }]);
 }
 
+/** Enough text to fill a column of a tall phone, at one row a line or more. */
+const INITIAL_CHARACTER_COUNT = 900;
+const MAX_INITIAL_ROW_COUNT = 25;
+
+function countInitialRows(rows: Cell[][]): number {
+  let characterCount = 0;
+  const lastIndex = rows.slice(0, MAX_INITIAL_ROW_COUNT).findIndex(cells => {
+    characterCount += Math.max(...cells.map(cell => cell.text?.length ?? 0));
+    return characterCount >= INITIAL_CHARACTER_COUNT;
+  });
+  return lastIndex < 0 ? MAX_INITIAL_ROW_COUNT : lastIndex + 1;
+}
+
 /** The original beside the suggestion, or below it on a narrow screen. */
 export function CompareView({
   original,
@@ -74,12 +86,14 @@ export function CompareView({
           <CompareRow cells={HEADING_CELLS} />
         </>
       )}
-      <FlashList
+      {/* FlatList paints its first rows in one pass; FlashList measures them first. */}
+      <FlatList
+        initialNumToRender={countInitialRows(rows)}
+        windowSize={5}
         role="group"
         aria-label="Original and suggestion"
         tabIndex={0}
         nestedScrollEnabled
-        maintainVisibleContentPosition={{ disabled: true }}
         data={rows}
         renderItem={({ item }) => <CompareRow cells={item} />}
         contentContainerStyle={isNarrow ? undefined : styles.columns}
