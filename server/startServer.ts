@@ -53,7 +53,7 @@ export async function startServer({
   const database = connectDatabase(databaseUrl);
   let app: FastifyInstance | undefined;
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     if (app) {
       await closeApp(app);
     }
@@ -69,9 +69,9 @@ export async function startServer({
     const url = await app
       .listen({ host, port })
       .catch(error => throwSettingError('PORT', error));
-    return { url, stop };
+    return { url, stop: stopServer };
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
 }

@@ -45,7 +45,7 @@ const KEEP_ALIVE_INTERVAL_MS = 1_000;
 /** Longer than axios's progress throttle, so the client has read the text before the disconnect. */
 const DISCONNECT_DELAY_MS = 500;
 
-function sleep(durationMs: number): Promise<void> {
+function waitDuration(durationMs: number): Promise<void> {
   return setTimeout(durationMs, undefined, { ref: false });
 }
 
@@ -59,19 +59,19 @@ async function* generateEvents(
     const chunkLength = Math.ceil(text.length / chunkCount) || 1;
     for (const characters of chunk([...text], chunkLength)) {
       yield simulator.encodeText(characters.join(''));
-      await sleep(intervalMs);
+      await waitDuration(intervalMs);
     }
   } else {
-    await sleep(delayMs);
+    await waitDuration(delayMs);
     yield simulator.encodeText(text);
   }
 
   while (ending === 'hang') {
-    await sleep(KEEP_ALIVE_INTERVAL_MS);
+    await waitDuration(KEEP_ALIVE_INTERVAL_MS);
     yield simulator.keepAlive;
   }
   if (ending === 'disconnect') {
-    await sleep(DISCONNECT_DELAY_MS);
+    await waitDuration(DISCONNECT_DELAY_MS);
     throw new Error('The disconnect trigger destroys the connection.');
   }
   yield simulator.streamEndings[ending];

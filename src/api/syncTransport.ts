@@ -32,7 +32,7 @@ export interface SyncTransport {
   listen(handlers: ChannelHandlers, signal: AbortSignal): Promise<void>;
 }
 
-async function holdConnection(
+async function maintainConnection(
   baseUrl: string,
   token: string,
   handlers: ChannelHandlers,
@@ -111,7 +111,7 @@ export function createSyncTransport(
     listen: (handlers, signal) =>
       client.sendWithAccountToken(
         accountId,
-        token => holdConnection(client.baseUrl, token, handlers, signal),
+        token => maintainConnection(client.baseUrl, token, handlers, signal),
         isUnauthorizedSocketError,
       ),
   };

@@ -57,7 +57,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
     };
   }, [preferences]);
 
-  function answerConfirmation(isConfirmed: boolean): void {
+  function resolveConfirmation(isConfirmed: boolean): void {
     confirmation?.resolve(isConfirmed);
     setConfirmation(null);
   }
@@ -76,8 +76,8 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
           title={confirmation.title}
           confirmLabel={confirmation.confirmLabel}
           isDestructive={confirmation.isDestructive}
-          onConfirm={() => answerConfirmation(true)}
-          onCancel={() => answerConfirmation(false)}
+          onConfirm={() => resolveConfirmation(true)}
+          onCancel={() => resolveConfirmation(false)}
         >
           <AppText color="mutedText">{confirmation.message}</AppText>
         </DialogFrame>

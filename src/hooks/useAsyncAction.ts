@@ -17,7 +17,7 @@ export function useAsyncAction<Args extends unknown[]>(
   // State alone would admit two calls within one render.
   const isRunning = useRef(false);
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isRunning.current) {
       return;
     }
@@ -33,5 +33,5 @@ export function useAsyncAction<Args extends unknown[]>(
     }
   }
 
-  return { run, isPending };
+  return { run: runAction, isPending };
 }

@@ -51,7 +51,7 @@ export interface SyncEngine {
 /** Joins `accountId` if the library has not yet, and keeps the library in sync until stopped. */
 export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { db, accountId, transport, network } = options;
-  const syncTask = new RetryingTask(synchronize, publishStatus);
+  const syncTask = new RetryingTask(synchronizeLibrary, publishStatus);
   const channelTask = new RetryingTask(listenForChanges);
   const undoneDeletions: SyncConflict[] = [];
   let summary: SyncSummary = SYNC_OFF_STATUS;
@@ -76,7 +76,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     }
   }
 
-  async function synchronize(signal: AbortSignal): Promise<void> {
+  async function synchronizeLibrary(signal: AbortSignal): Promise<void> {
     if (!hasJoined) {
       await db.write(['sync'], tx => joinAccount(tx, accountId));
       hasJoined = true;

@@ -28,7 +28,7 @@ export function updatePrompt(
   return updateFields(context, item, fields);
 }
 
-function holdsEveryVersion(
+function hasEveryVersion(
   records: WorkingSet,
   { recordId, payload }: QueueItem<'trashPrompt' | 'purgePrompt'>,
 ): boolean {
@@ -44,7 +44,7 @@ export function trashPrompt(
   if (!prompt || prompt.fields.deletedAt !== null) {
     return null;
   }
-  if (!holdsEveryVersion(records, item)) {
+  if (!hasEveryVersion(records, item)) {
     return 'deletionRefused';
   }
   // The retention period starts at the server's time, so a wrong clock cannot shorten it.
@@ -85,7 +85,7 @@ export function purgePrompt(
   if (!prompt) {
     return null;
   }
-  if (prompt.fields.deletedAt === null || !holdsEveryVersion(records, item)) {
+  if (prompt.fields.deletedAt === null || !hasEveryVersion(records, item)) {
     // The sender has already deleted its copy of the versions and links.
     records.touchGroup(getRecordKey('prompts', prompt.id));
     return 'deletionRefused';
