@@ -17,7 +17,7 @@ interface DialogFrameProps {
   children: ReactNode;
 }
 
-/** A centred card over a scrim, with Cancel and one confirming button. */
+/** A centered card over a scrim, with Cancel and one confirming button. */
 export function DialogFrame({
   title,
   confirmLabel,

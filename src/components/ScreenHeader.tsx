@@ -19,7 +19,7 @@ export function HeaderRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.row}>{children}</View>;
 }
 
-/** Back, a centred title and an optional action. */
+/** Back, a centered title and an optional action. */
 export function ScreenHeader({
   title,
   overline,

@@ -1,6 +1,6 @@
 @import './fonts.css';
 
-/* The app sets the colour and font variables. The id selector outranks CodeMirror's base theme. */
+/* The app sets the color and font variables. The id selector outranks CodeMirror's base theme. */
 :root {
   --mono: 'IBM Plex Mono', ui-monospace, monospace;
   --sans: 'IBM Plex Sans', system-ui, sans-serif;

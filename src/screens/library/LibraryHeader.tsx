@@ -75,7 +75,7 @@ export function LibraryHeader({
   );
 }
 
-// Equal flex on both sides centres the title for as long as it fits.
+// Equal flex on both sides centers the title for as long as it fits.
 const styles = StyleSheet.create({
   leading: { flex: 1, minWidth: HEADER_BUTTON_SIZE, flexDirection: 'row' },
   trailing: {

@@ -64,7 +64,7 @@ function BackButtonHandler(): null {
 
 const useStyles = createStylesHook(({ colors }) => ({
   fill: { flex: 1 },
-  // A shadow in the canvas colour fades the rows out above the bar.
+  // A shadow in the canvas color fades the rows out above the bar.
   bottomBar: {
     paddingHorizontal: SPACING.lg,
     backgroundColor: colors.canvas,
