@@ -50,6 +50,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each test file loads SQLite's WebAssembly, whose memory only a new worker releases.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeProject,

@@ -1,6 +1,8 @@
 import which from 'which';
 
 const EXECUTABLE_NAMES = [
+  // Faster, because it builds no window for each test.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
