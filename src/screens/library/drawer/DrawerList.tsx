@@ -1,6 +1,7 @@
 // The collections, the category tree and the tags, as one virtualized list.
-import { FlashList } from '@shopify/flash-list';
+// FlatList does not recycle rows, so focus order follows the tree after a branch expands.
 import { memo, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Icon } from '../../../components/Icon';
 import { usePreferenceValue } from '../../../context/PreferencesContext';
@@ -66,12 +67,12 @@ export function DrawerList(): ReactElement {
   ];
 
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={item => item.key}
-      getItemType={item => item.type}
       renderItem={({ item }) => <DrawerItemView item={item} />}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={24}
+      windowSize={3}
     />
   );
 }

@@ -3,7 +3,7 @@ import type { CategoryNode } from '../../../core/categoryTree';
 import type { LibraryScope } from '../../../core/libraryQuery';
 import type { Tag } from '../../../core/records';
 
-/** What a row asks of the drawer. Rows are recycled, so the drawer owns the sheets. */
+/** What a row asks of the drawer. Rows unmount off screen, so the drawer owns the sheets. */
 export interface DrawerNavigation {
   openView(scope: LibraryScope, tagIds?: string[]): void;
   showMoveSheet(category: CategoryNode): void;
