@@ -11,7 +11,7 @@ import { listPresets } from '../../../src/db/presets';
 import { getLibraryCounts } from '../../../src/db/promptCounts';
 import { listPrompts } from '../../../src/db/promptList';
 import { getPrompt } from '../../../src/db/prompts';
-import { getPromptTags } from '../../../src/db/promptTags';
+import { listTags } from '../../../src/db/tags';
 import { runSyncCycle } from '../../../src/sync/syncCycle';
 import { createSyncAccount, readHistory } from '../../support/syncDevices';
 
@@ -53,14 +53,14 @@ test('a prompt keeps its text and times', async () => {
 });
 
 test('a prompt keeps its category and tags', async () => {
-  const { categoryId } = await getPrompt(db, PROMPT_ID);
+  const { categoryId, tagIds } = await getPrompt(db, PROMPT_ID);
 
   expect((await getCategoryTree(db)).nodesById.get(categoryId).path).toEqual([
     'Work',
     'Émails',
   ]);
-  expect(await getPromptTags(db, PROMPT_ID)).toMatchObject([
-    { name: 'Café', color: 'teal' },
+  expect(await listTags(db)).toMatchObject([
+    { id: tagIds[0], name: 'Café', color: 'teal' },
   ]);
 });
 

@@ -34,7 +34,11 @@ type DrawerItem =
   | { type: 'tag'; key: string; isCurrent: boolean; tag: TagWithCount }
   | { type: 'heading'; key: 'categories' | 'tags' };
 
-export function DrawerList(): ReactElement {
+function renderItem({ item }: { item: DrawerItem }): ReactElement {
+  return <DrawerItemView item={item} />;
+}
+
+export const DrawerList = memo((): ReactElement => {
   const tree = useCategoryTree();
   const tags = useTags() ?? [];
   const expandedIds = usePreferenceValue(EXPANDED_CATEGORIES_PREFERENCE);
@@ -70,12 +74,12 @@ export function DrawerList(): ReactElement {
     <FlatList
       data={items}
       keyExtractor={item => item.key}
-      renderItem={({ item }) => <DrawerItemView item={item} />}
+      renderItem={renderItem}
       initialNumToRender={24}
       windowSize={3}
     />
   );
-}
+});
 
 const DrawerItemView = memo(
   ({ item }: { item: DrawerItem }): ReactElement => {

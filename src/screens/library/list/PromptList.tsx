@@ -19,7 +19,7 @@ import { useCategoryTree } from '../../../hooks/useCategoryTree';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { SPACING } from '../../../theme/layout';
-import { useCurrentQuery, useCurrentScope } from '../libraryView';
+import { useCurrentQuery } from '../libraryView';
 import { ListEmptyState } from './ListEmptyState';
 import { PromptRow } from './PromptRow';
 import { usePromptPages } from './usePromptPages';
@@ -35,6 +35,7 @@ export function PromptList(): ReactElement {
     [data],
   );
   const pageCount = data?.pages.length;
+  const displayedScope = data?.pages[0]?.query.scope;
   const queryHash = hashKey([query]);
 
   useEffect(() => {
@@ -62,6 +63,11 @@ export function PromptList(): ReactElement {
     <PromptRows
       listRef={listRef}
       prompts={prompts}
+      currentCategoryId={
+        displayedScope?.type === 'category'
+          ? displayedScope.categoryId
+          : undefined
+      }
       actions={actions}
       onEndReached={loadNextPage}
     />
@@ -71,6 +77,7 @@ export function PromptList(): ReactElement {
 interface PromptRowsProps {
   listRef: Ref<FlashListRef<PromptListItem>>;
   prompts: PromptListItem[];
+  currentCategoryId?: string;
   actions: RowActions;
   onEndReached(): void;
 }
@@ -82,11 +89,11 @@ const PromptRows = memo(
   ({
     listRef,
     prompts,
+    currentCategoryId,
     actions,
     onEndReached,
   }: PromptRowsProps): ReactElement => {
     const { nodesById } = useCategoryTree();
-    const currentCategoryId = useCurrentScope().category?.id;
     const isCompact = useSettingValue('density') === 'compact';
     const activePromptId = useActivePromptId();
     const openPromptId = useWindowLayout().hasEditorColumn
@@ -121,6 +128,7 @@ const PromptRows = memo(
           renderItem={renderRow}
           onEndReached={onEndReached}
           onEndReachedThreshold={2}
+          drawDistance={250}
           maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
           onScrollBeginDrag={Keyboard.dismiss}
           keyboardShouldPersistTaps="handled"

@@ -13,6 +13,11 @@ import {
   type PromptPage,
 } from '../../../db/promptList';
 
+/** A page stays on screen while the next query loads, so it names the query that produced it. */
+interface QueriedPage extends PromptPage {
+  query: LibraryQuery;
+}
+
 export const LIST_TOPICS: ChangeTopic[] = [
   'prompts',
   'categories',
@@ -27,16 +32,18 @@ const LATER_PAGE_SIZE = 100;
 /** Pages are cached by query, so a slow earlier search can never replace a newer one. */
 export function usePromptPages(
   query: LibraryQuery,
-): UseInfiniteQueryResult<InfiniteData<PromptPage>> {
+): UseInfiniteQueryResult<InfiniteData<QueriedPage>> {
   const db = useLibraryDatabase();
   return useInfiniteQuery({
     queryKey: ['promptPages', query],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      listPrompts(db, query, {
+    queryFn: async ({ pageParam: cursor, signal }) => ({
+      ...(await listPrompts(db, query, {
         cursor,
         signal,
         pageSize: cursor ? LATER_PAGE_SIZE : FIRST_PAGE_SIZE,
-      }),
+      })),
+      query,
+    }),
     initialPageParam: null as PageCursor | null,
     getNextPageParam: page => page.nextCursor,
     placeholderData: keepPreviousData,
