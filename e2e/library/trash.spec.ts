@@ -54,6 +54,29 @@ test('a prompt whose category is gone is restored to Uncategorized', async ({
   await expectDrawerCounts(page, { Trash: 0, Uncategorized: 8 });
 });
 
+test('a double tap on Restore leaves the next row in Trash', async ({
+  page,
+}) => {
+  await openView(page, 'Trash');
+  await expectTitles(page, ['Café menu', '翻译助手']);
+
+  // Tapped in the page, so that the second tap comes as soon as the next row has moved up.
+  await page.getByRole('list', { name: 'Prompts' }).evaluate(async list => {
+    const tapRestore = () =>
+      list.querySelector('[aria-label="Restore"]').click();
+    const startTime = Date.now();
+    tapRestore();
+    while (list.querySelectorAll('[role="listitem"]').length > 1) {
+      await new Promise(requestAnimationFrame);
+    }
+    if (Date.now() - startTime < 400) {
+      tapRestore();
+    }
+  });
+
+  await expectDrawerCounts(page, { All: 15, Trash: 1 });
+});
+
 test('Delete forever removes only the selection', async ({ page }) => {
   await openView(page, 'Trash');
   await selectPrompts(page, ['Café menu']);

@@ -24,13 +24,21 @@ export const RowButtons = memo(
           <IconButton
             label="Restore"
             icon="arrow-undo-outline"
-            onPress={() => actions.restorePrompts([getPrompt().id])}
+            onPress={() =>
+              actions.ignoreDoubleTap(() =>
+                actions.restorePrompts([getPrompt().id]),
+              )
+            }
           />
           <IconButton
             label="Delete forever"
             icon="trash-outline"
             color="danger"
-            onPress={() => actions.deleteForever([getPrompt().id])}
+            onPress={() =>
+              actions.ignoreDoubleTap(() =>
+                actions.deleteForever([getPrompt().id]),
+              )
+            }
           />
         </>
       );

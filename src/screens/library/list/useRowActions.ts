@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useThrottledCallback } from 'use-debounce';
 import useLatestCallback from 'use-latest-callback';
 import { useOpenPrompt } from '../../../hooks/useOpenPrompt';
 import { useLibraryDatabase } from '../../../context/LibraryContext';
@@ -17,7 +18,11 @@ export interface RowActions extends PromptActions {
   /** Shows no toast: the star itself is the feedback, and tapping it again is the undo. */
   toggleFavorite(prompt: PromptListItem): void;
   copyPrompt(promptId: string): void;
+  /** For an action that removes its row: the second tap would act on the row that takes its position. */
+  ignoreDoubleTap(action: () => void): void;
 }
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** The returned object does not change with `query`, so memoized rows skip rendering. */
 export function useRowActions(query: LibraryQuery): RowActions {
@@ -60,6 +65,11 @@ export function useRowActions(query: LibraryQuery): RowActions {
   const toggleFavorite = useLatestCallback((prompt: PromptListItem) => {
     setPromptsFavorite(db, [prompt.id], !prompt.isFavorite).catch(showError);
   });
+  const ignoreDoubleTap = useThrottledCallback(
+    (action: () => void) => action(),
+    DOUBLE_TAP_INTERVAL_MS,
+    { trailing: false },
+  );
 
   return useMemo(
     () => ({
@@ -68,7 +78,15 @@ export function useRowActions(query: LibraryQuery): RowActions {
       handleLongPress,
       toggleFavorite,
       copyPrompt,
+      ignoreDoubleTap,
     }),
-    [promptActions, handlePress, handleLongPress, toggleFavorite, copyPrompt],
+    [
+      promptActions,
+      handlePress,
+      handleLongPress,
+      toggleFavorite,
+      copyPrompt,
+      ignoreDoubleTap,
+    ],
   );
 }
