@@ -58,21 +58,12 @@ test('a double tap on Restore leaves the next row in Trash', async ({
   page,
 }) => {
   await openView(page, 'Trash');
-  await expectTitles(page, ['Café menu', '翻译助手']);
+  // With the clock stopped, any two taps are a double tap.
+  await page.clock.setFixedTime(Date.now());
 
-  // Tapped in the page, so that the second tap comes as soon as the next row has moved up.
-  await page.getByRole('list', { name: 'Prompts' }).evaluate(async list => {
-    const tapRestore = () =>
-      list.querySelector('[aria-label="Restore"]').click();
-    const startTime = Date.now();
-    tapRestore();
-    while (list.querySelectorAll('[role="listitem"]').length > 1) {
-      await new Promise(requestAnimationFrame);
-    }
-    if (Date.now() - startTime < 400) {
-      tapRestore();
-    }
-  });
+  await getButton(getPromptRow(page, 'Café menu'), 'Restore').tap();
+  await expectTitles(page, ['翻译助手']);
+  await getButton(getPromptRow(page, '翻译助手'), 'Restore').tap();
 
   await expectDrawerCounts(page, { All: 15, Trash: 1 });
 });
