@@ -71,6 +71,7 @@ test('closing the active tab displays another', async ({ page }) => {
 
 test('closing the last tab returns to the library', async ({ page }) => {
   await getButton(page, 'Close tab').first().click();
+  await expect(getTabs(page)).toHaveText(['Second']);
   await getButton(page, 'Close tab').click();
   await expect(getPromptRow(page, 'Second')).toBeVisible();
 });
