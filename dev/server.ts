@@ -18,7 +18,7 @@ export function createDevServerOptions(
     log: { level: 'warn' },
     configureApp: allowPreviewOrigin,
     trustedProxies: [],
-    // All tests and benchmarks share one client address, so neither limits nor quotas apply.
+    // All tests and benchmarks share one client address, so it has no rate limits or quotas.
     rateLimitExemptAddresses: [LOOPBACK_HOST],
     ai: {
       model,

@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Socket } from 'socket.io';
 import type { ServerDatabase } from '../db/database';
 import { HttpError } from '../http/HttpError';
+import { countSocketConnection } from '../http/socketRateLimit';
 import { findInstallId } from './installs';
 import { findAccountAccess, type AccountAccess } from './sessions';
 
@@ -18,7 +19,10 @@ declare module 'fastify' {
 export interface AuthGuards {
   requireAccount(request: FastifyRequest): Promise<void>;
   requireInstall(request: FastifyRequest): Promise<void>;
-  /** Checks the access token in `handshake.auth.token`; resolves to undefined if it is invalid. */
+  /**
+   * Checks the access token in `handshake.auth.token`; resolves to undefined if it is invalid.
+   * Rejects with an HttpError past the account's rate limit.
+   */
   authenticateSocket(socket: Socket): Promise<AccountAccess | undefined>;
 }
 
@@ -56,9 +60,14 @@ export function createAuthGuards(db: ServerDatabase): AuthGuards {
     },
     async authenticateSocket(socket) {
       const token: unknown = socket.handshake.auth.token;
-      return typeof token === 'string'
-        ? findAccountAccess(db, token)
-        : undefined;
+      const access =
+        typeof token === 'string'
+          ? await findAccountAccess(db, token)
+          : undefined;
+      if (access) {
+        await countSocketConnection(db, access.accountId);
+      }
+      return access;
     },
   };
 }

@@ -20,7 +20,7 @@ export function getClientAddress(request: FastifyRequest): string {
   return normalizeIP(request.ip);
 }
 
-function createRateLimitError(): HttpError {
+export function createRateLimitError(): HttpError {
   return new HttpError(429, 'rate_limited', 'Too many requests.');
 }
 
