@@ -10,8 +10,12 @@ const INTRODUCTION_PATTERNS = [
   /^(?:(?:sure|certainly|of course|absolutely|okay)\b[,.!]? *)?(?:here(?:['’]s| is)|below is) [\w ,-]{0,40}\b(?:(?:improved|revised|rewritten|edited|refined) (?:prompt|version|draft)|version of (?:the|your) (?:prompt|draft))\b[^\n{]{0,80}:[ \t]*\n/i,
   /^[#* ]*(?:improved|revised|rewritten|edited|refined) (?:prompt|version|draft)[:* ]*\n/i,
 ];
-const CLOSING_REMARK_PATTERN =
-  /\n\n(?:let me know|i hope this|this (?:\w+ )?version)\b[^\n{]*$/i;
+const CLOSING_PHRASE_PATTERN =
+  /\b(?:let me know|i hope this|this (?:\w+ )?version)\b/i;
+const CLOSING_REMARK_PATTERN = new RegExp(
+  `\n\n${CLOSING_PHRASE_PATTERN.source}[^\n{]*$`,
+  'i',
+);
 
 const TAG_WRAPPER_PATTERN =
   /^<((?:(?:improved|revised|edited)[-_])?(?:draft|prompt)[-\d]*)>([\s\S]*)<\/\1>$/i;
@@ -26,14 +30,15 @@ const DELIMITER_PAIRS = [
 ] as const;
 
 /** Returns the wrapped text, or undefined when `text` does not have this kind of wrapper. */
-type Unwrapper = (text: string) => string | undefined;
+type Unwrapper = (text: string, original: string) => string | undefined;
 
-function removeCommentary(text: string): string | undefined {
+/** A last line such as "Let me know…" is commentary only after an introduction, and if `original` has none. */
+function removeCommentary(text: string, original: string): string | undefined {
   const pattern = INTRODUCTION_PATTERNS.find(candidate => candidate.test(text));
-  // Without an introduction, a last line such as "Let me know…" is likely part of the prompt.
-  return (
-    pattern && text.replace(pattern, '').replace(CLOSING_REMARK_PATTERN, '')
-  );
+  const content = pattern && text.replace(pattern, '');
+  return CLOSING_PHRASE_PATTERN.test(original)
+    ? content
+    : content?.replace(CLOSING_REMARK_PATTERN, '');
 }
 
 function removeTags(text: string): string | undefined {
@@ -70,12 +75,16 @@ const UNWRAPPERS: readonly Unwrapper[] = [
   removeDelimiters,
 ];
 
-function countWrappers(unwrap: Unwrapper, text: string): number {
+function countWrappers(
+  unwrap: Unwrapper,
+  text: string,
+  original: string,
+): number {
   let count = 0;
-  let content = unwrap(text);
+  let content = unwrap(text, original);
   while (content !== undefined) {
     count++;
-    content = unwrap(content.trim());
+    content = unwrap(content.trim(), original);
   }
   return count;
 }
@@ -83,9 +92,10 @@ function countWrappers(unwrap: Unwrapper, text: string): number {
 function removeWrappers(original: string, reply: string): string {
   const unwrap = UNWRAPPERS.find(
     candidate =>
-      countWrappers(candidate, reply) > countWrappers(candidate, original),
+      countWrappers(candidate, reply, original) >
+      countWrappers(candidate, original, original),
   );
-  const content = unwrap?.(reply);
+  const content = unwrap?.(reply, original);
   return content === undefined
     ? reply
     : removeWrappers(original, content.trim());

@@ -46,6 +46,10 @@ describe('cleanReply', () => {
       `${FENCE}py\na\n${FENCE}\nCompare with\n${FENCE}js\nb\n${FENCE}`,
     ],
     ['a code block that text follows', `${FENCE}\na\n${FENCE}\nExplain it.`],
+    [
+      'an instruction that has the shape of an introduction',
+      `Corrige ce code :\n${FENCE}\nx = 1\n${FENCE}`,
+    ],
     ['two separate quotations', '"Yes" is better than "No"'],
     ['two separate elements', '<draft>A</draft> or <draft>B</draft>'],
     [
@@ -74,6 +78,16 @@ describe('cleanReply', () => {
     ['Here is the revised draft:\nOld', 'Here is the revised draft:\nNew'],
   ])('keeps the wrapper of the original %j', (original, reply) => {
     expect(cleanReply(original, reply)).toBe(reply);
+  });
+
+  test.each([
+    'Review this.\n\nLet me know what is unclear.',
+    'Review this and let me know what is unclear.',
+  ])('keeps the closing request of %j after an introduction', original => {
+    const prompt = 'Review this essay.\n\nLet me know what is unclear.';
+    expect(
+      cleanReply(original, `Here is the improved prompt:\n\n${prompt}`),
+    ).toBe(prompt);
   });
 
   test('removes only the added layer of a wrapper that the original also has', () => {
