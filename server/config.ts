@@ -14,6 +14,11 @@ import type { StartOptions } from './startServer';
 const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
 
 const listSchema = z.string().transform(text => compact(text.split(/[\s,]+/)));
+const addressSchema = z.union([z.ipv4(), z.ipv6()], 'Expected IP addresses');
+const addressOrRangeSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'Expected IP addresses or CIDR ranges',
+);
 
 const serverSchema = z.object({
   DATABASE_URL: z.string(),
@@ -23,8 +28,10 @@ const serverSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
-  TRUSTED_PROXIES: listSchema.default([]),
-  RATE_LIMIT_EXEMPT_ADDRESSES: listSchema.default([]),
+  TRUSTED_PROXIES: listSchema.pipe(z.array(addressOrRangeSchema)).default([]),
+  RATE_LIMIT_EXEMPT_ADDRESSES: listSchema
+    .pipe(z.array(addressSchema))
+    .default([]),
 });
 
 const appleSchema = z

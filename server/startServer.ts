@@ -68,7 +68,7 @@ export async function startServer({
     configureApp?.(app);
     const url = await app
       .listen({ host, port })
-      .catch(error => throwSettingError('PORT', error));
+      .catch(error => throwSettingError('HOST and PORT', error));
     return { url, stop: stopServer };
   } catch (error) {
     await stopServer();

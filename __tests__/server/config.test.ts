@@ -42,6 +42,14 @@ test('the client ids become the accepted audiences', () => {
   expect(google.clientIds).toEqual(['web-client', 'ios-client']);
 });
 
+test('a trusted proxy is an address or a CIDR range', () => {
+  const { trustedProxies } = readConfig({
+    ...REQUIRED_SETTINGS,
+    TRUSTED_PROXIES: '::1, 192.0.2.0/24',
+  });
+  expect(trustedProxies).toEqual(['::1', '192.0.2.0/24']);
+});
+
 test.each(Object.keys({ ...REQUIRED_SETTINGS, ...APPLE_SETTINGS }))(
   'a missing %s is named',
   name => {
@@ -53,6 +61,8 @@ test.each([
   ['DATABASE_URL', ''],
   ['SMTP_URL', 'https://mail.example.test'],
   ['PORT', 'http'],
+  ['TRUSTED_PROXIES', 'proxy.example.test'],
+  ['RATE_LIMIT_EXEMPT_ADDRESSES', '192.0.2.0/24'],
   ['APPLE_PRIVATE_KEY', 'not a key'],
 ])('%s=%j is named as invalid', (name, value) => {
   expect(() => readConfig({ ...ALL_SETTINGS, [name]: value })).toThrow(
