@@ -59,6 +59,10 @@ export async function createServer(
   app.setNotFoundHandler(() => {
     throw new HttpError(404, 'not_found', 'No such route.');
   });
+  // No cache may keep a token or prompt text.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('Cache-Control', 'no-store');
+  });
   await registerRateLimits(app, db, options.rateLimitExemptAddresses);
 
   app.get('/health', { config: { rateLimit: false } }, async () => {
@@ -77,7 +81,7 @@ export async function createServer(
     identityProviders: options.identityProviders,
   });
   registerPostgresSync(app, options.database, guards);
-  registerAiRoutes(app, db, options.ai);
+  registerAiRoutes(app, db, guards, options.ai);
   scheduleCleanup(app, db);
   return app;
 }

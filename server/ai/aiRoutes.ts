@@ -7,7 +7,7 @@ import {
   type BuiltinEvent,
 } from '../../src/ai/builtinContract';
 import { ImproveError, type ImproveErrorCode } from '../../src/ai/ImproveError';
-import { createAuthGuards } from '../auth/guards';
+import type { AuthGuards } from '../auth/guards';
 import type { ServerDatabase } from '../db/database';
 import { HttpError } from '../http/HttpError';
 import { parseRequest } from '../http/parseRequest';
@@ -110,6 +110,7 @@ async function sendEventStream(
 export function registerAiRoutes(
   app: FastifyInstance,
   db: ServerDatabase,
+  guards: AuthGuards,
   { model, quotas }: AiOptions,
 ): void {
   async function generateText(
@@ -138,7 +139,7 @@ export function registerAiRoutes(
   app.post(
     '/ai/improve',
     {
-      onRequest: createAuthGuards(db).requireInstall,
+      onRequest: guards.requireInstall,
       bodyLimit: BODY_LIMIT_BYTES,
     },
     async (request, reply) => {

@@ -146,6 +146,11 @@ describe('guards', () => {
   });
 });
 
+test('a response with tokens forbids caching', async () => {
+  const { headers } = await postRefresh(session);
+  expect(headers['cache-control']).toBe('no-store');
+});
+
 test('the database holds no token', async () => {
   const installToken = await requestInstallToken();
   const dump = await dumpDatabase(server.db);
