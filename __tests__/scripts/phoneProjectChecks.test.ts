@@ -77,6 +77,13 @@ describe('checkIosProject', () => {
     expect(() => checkIosProject(projectCopy)).toThrow('scheme "app"');
   });
 
+  it('rejects a missing purpose string for the Photos API', () => {
+    replaceInFile('ios/Cuefolio/Info.plist', 'NSPhotoLibrary', 'NSOther');
+    expect(() => checkIosProject(projectCopy)).toThrow(
+      'NSPhotoLibraryUsageDescription',
+    );
+  });
+
   it('rejects a malformed plist', () => {
     replaceInFile('ios/Cuefolio/PrivacyInfo.xcprivacy', '</array>', '');
     expect(() => checkIosProject(projectCopy)).toThrow(

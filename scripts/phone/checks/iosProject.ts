@@ -20,6 +20,7 @@ interface InfoPlist {
   AppGroupIdentifier: string;
   CFBundleURLTypes: { CFBundleURLSchemes: string[] }[];
   NSAppTransportSecurity: Record<string, unknown>;
+  NSPhotoLibraryUsageDescription?: string;
   UIAppFonts: string[];
 }
 
@@ -99,6 +100,11 @@ function checkInfoPlist(info: InfoPlist, fontPaths: string[]): void {
   assert(
     !Object.values(info.NSAppTransportSecurity).some(Boolean),
     'Info.plist permits cleartext traffic.',
+  );
+  // react-native-share and react-native-fs link the Photos API, although the app never calls it.
+  assert(
+    info.NSPhotoLibraryUsageDescription,
+    'App Store Connect rejects an Info.plist without NSPhotoLibraryUsageDescription.',
   );
   for (const fontPath of fontPaths) {
     assert(
