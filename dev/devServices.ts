@@ -2,7 +2,9 @@
 import { aiSettingsSchema } from '../server/ai/aiSettings';
 import { createBuiltinModel } from '../server/ai/builtinModel';
 import { parseEnvironment } from '../server/environment';
+import type { LogOptions } from '../server/http/logging';
 import { startServer } from '../server/startServer';
+import { ImproveError } from '../src/ai/ImproveError';
 import { VENDOR_URLS } from '../src/ai/providerMetadata';
 import type { DevAddresses } from './addresses';
 import { startAiStandIn } from './ai/startAiStandIn';
@@ -12,7 +14,7 @@ import { startMailboxStandIn, type ReceivedMail } from './mailboxStandIn';
 import { createTemporaryDatabase } from './postgres';
 import { createDevServerOptions } from './server';
 
-export interface DevServiceOptions {
+interface DevServiceOptions {
   /** The server's port; 0 selects a free one. */
   port: number;
   /** Null starts only the stand-ins. */
@@ -20,9 +22,10 @@ export interface DevServiceOptions {
   /** Uses the real vendors. The AI_* environment variables then configure Built-in. */
   liveAi?: boolean;
   onMail?(mail: ReceivedMail): void;
+  logStream?: LogOptions['stream'];
 }
 
-export interface DevServices {
+interface DevServices {
   addresses: DevAddresses;
   stop(): Promise<void>;
 }
@@ -32,6 +35,7 @@ export async function startDevServices({
   databaseUrl,
   liveAi = false,
   onMail,
+  logStream,
 }: DevServiceOptions): Promise<DevServices> {
   const liveModel = liveAi
     ? createBuiltinModel(parseEnvironment(aiSettingsSchema, process.env).model)
@@ -54,7 +58,12 @@ export async function startDevServices({
       liveModel ?? ai.builtinModel,
     );
     const server = databaseUrl
-      ? await startServer({ ...options, databaseUrl, port })
+      ? await startServer({
+          ...options,
+          databaseUrl,
+          port,
+          log: { ...options.log, stream: logStream },
+        })
       : null;
     return {
       addresses: {
@@ -74,12 +83,20 @@ export async function startDevServices({
   }
 }
 
+/** Omits the model's failures, which only a trigger of the AI stand-in causes. */
+function printUnexpectedLogLine(line: string): void {
+  if (JSON.parse(line).err?.type !== ImproveError.name) {
+    process.stdout.write(line);
+  }
+}
+
 /** Uses free ports, and a database that `stop` drops. */
 export async function startTemporaryDevServices(): Promise<DevServices> {
   const database = await createTemporaryDatabase();
   const services = await startDevServices({
     port: 0,
     databaseUrl: database.url,
+    logStream: { write: printUnexpectedLogLine },
   });
   return {
     addresses: services.addresses,
