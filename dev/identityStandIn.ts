@@ -121,9 +121,9 @@ export async function startIdentityStandIn(): Promise<IdentityStandIn> {
   // Takes the place of the provider's sign-in sheet.
   app.get<{
     Params: { provider: IdentityProvider };
-    Querystring: { nonce: string; user?: string };
+    Querystring: { nonce: string };
   }>('/:provider/credential', ({ params, query }) =>
-    issueCredential(params.provider, query.nonce, { sub: query.user }),
+    issueCredential(params.provider, query.nonce),
   );
 
   app.post<{ Body: AppleForm }>('/auth/token', async ({ body }, reply) => {

@@ -67,7 +67,7 @@ export async function createDatabaseIfMissing(
   }
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }

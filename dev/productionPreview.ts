@@ -5,9 +5,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { build, mergeConfig, preview } from 'vite';
 import type { DevAddresses } from './addresses';
+import { LOOPBACK_HOST } from './loopback';
 import { createPreviewConfig } from './previewConfig';
 
-export interface ProductionPreview {
+interface ProductionPreview {
   url: string;
   stop(): Promise<void>;
 }
@@ -20,13 +21,13 @@ export async function startProductionPreview(
   );
   const config = mergeConfig(createPreviewConfig(addresses, 'production'), {
     build: { outDir: outputDirectory, emptyOutDir: true },
-    preview: { host: '127.0.0.1', port: 0 },
+    preview: { host: LOOPBACK_HOST, port: 0 },
   });
   await build(config);
   const server = await preview(config);
 
   return {
-    url: `http://127.0.0.1:${(server.httpServer.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK_HOST}:${(server.httpServer.address() as AddressInfo).port}`,
     async stop() {
       await server.close();
       await rm(outputDirectory, { recursive: true });

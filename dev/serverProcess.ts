@@ -2,7 +2,7 @@ import { startAiStandIn } from './ai/startAiStandIn';
 import { startMailboxStandIn } from './mailboxStandIn';
 import { startScript, type ScriptProcess } from './scriptProcess';
 
-export interface ServerProcess extends Pick<ScriptProcess, 'stop'> {
+interface ServerProcess extends Pick<ScriptProcess, 'stop'> {
   url: string;
   mailboxUrl: string;
 }

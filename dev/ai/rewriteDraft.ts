@@ -71,7 +71,7 @@ function correctVariables(text: string, requiredNames: string[]): string {
   ].join('\n');
 }
 
-export interface RewriteRequest {
+interface RewriteRequest {
   draft: string;
   /** The preset's text and any one-off instruction. */
   requestedChanges: string;

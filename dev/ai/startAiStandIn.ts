@@ -24,7 +24,7 @@ import { googleSimulator } from './vendors/google';
 import { openAiSimulator } from './vendors/openai';
 import type { HttpErrorName, VendorSimulator } from './vendors/VendorSimulator';
 
-export interface AiStandIn {
+interface AiStandIn {
   url: string;
   vendorUrls: Record<VendorKind, string>;
   builtinModel: BuiltinModel;
@@ -135,15 +135,13 @@ function registerVendorRoutes(
   );
 }
 
-export async function startAiStandIn({
-  port = 0,
-}: { port?: number } = {}): Promise<AiStandIn> {
+export async function startAiStandIn(): Promise<AiStandIn> {
   const app = Fastify({ forceCloseConnections: true });
   allowPreviewOrigin(app);
   for (const [name, simulator] of Object.entries(SIMULATORS)) {
     registerVendorRoutes(app, `test-${name}-`, simulator);
   }
-  const url = await app.listen({ host: LOOPBACK_HOST, port });
+  const url = await app.listen({ host: LOOPBACK_HOST, port: 0 });
 
   return {
     url,

@@ -9,7 +9,7 @@ import { VENDOR_KINDS } from '../../src/core/records';
 import type { ModelSettings } from './builtinModel';
 import { DEFAULT_AI_QUOTAS, type AiQuotas } from './quotas';
 
-export interface AiSettings {
+interface AiSettings {
   model: ModelSettings;
   quotas: AiQuotas;
 }

@@ -17,7 +17,7 @@ export const DEFAULT_AI_QUOTAS: AiQuotas = {
   total: 10_000,
 };
 
-export interface QuotaClient {
+interface QuotaClient {
   installId: string;
   address: string;
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { ServerDatabase } from './database';
 import { getTimeAfter, NOW } from './time';
 
-export interface CounterState {
+interface CounterState {
   count: number;
   remainingMs: number;
 }

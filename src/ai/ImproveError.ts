@@ -7,7 +7,7 @@ import {
 import { UserFacingError } from '../core/UserFacingError';
 
 /** `changeRequest` returns to the choice of provider, preset and instruction. */
-export type RecoveryAction = 'retry' | 'openSettings' | 'changeRequest';
+type RecoveryAction = 'retry' | 'openSettings' | 'changeRequest';
 
 interface ErrorDescription {
   message: string;

@@ -1,4 +1,4 @@
-export interface ImproveRequest {
+interface ImproveRequest {
   /** The system instruction. */
   instruction: string;
   /** The preset's text, followed by any one-off instruction. */

@@ -6,7 +6,7 @@ import { streamReply } from './streamReply';
 import type { StreamTransport } from './StreamTransport';
 import type { CompletionApi } from './vendors/VendorApi';
 
-export interface VendorProviderOptions {
+interface VendorProviderOptions {
   api: CompletionApi;
   /** Without a trailing slash. */
   baseUrl: string;

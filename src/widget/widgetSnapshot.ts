@@ -16,7 +16,7 @@ interface WidgetPrompt {
   copyLink: string;
 }
 
-export interface WidgetSnapshot {
+interface WidgetSnapshot {
   formatVersion: 1;
   favorites: WidgetPrompt[];
   recent: WidgetPrompt[];

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import plist from 'plist';
 
-export interface XmlElement {
+interface XmlElement {
   tagName: string;
   attributes: Record<string, string | undefined>;
 }
