@@ -1,6 +1,6 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform, ReactNativeVersion } from 'react-native';
 import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -11,6 +11,9 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // Reanimated warns about each dependency array in the bottom sheet's source.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// The preset reports version 1000.0.0, for which the drawer selects a deprecated API.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
 
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
