@@ -34,7 +34,7 @@ export async function createSyncAccount(serviceOptions = {}) {
       db,
       transport,
       /** Resolves to the reasons of the conflicts that the server reported. */
-      async sync(transportOverrides = {}) {
+      async sync(transportOverrides = {}, cycleOptions = {}) {
         const reasons = [];
         await db.write(['sync'], tx => joinAccount(tx, 'account'));
         await runSyncCycle({
@@ -42,6 +42,7 @@ export async function createSyncAccount(serviceOptions = {}) {
           transport: { ...transport, ...transportOverrides },
           signal: new AbortController().signal,
           onConflict: ({ reason }) => reasons.push(reason),
+          ...cycleOptions,
         });
         return reasons;
       },

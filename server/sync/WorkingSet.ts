@@ -105,6 +105,12 @@ export class WorkingSet {
     }
   }
 
+  /** Makes the device that sent `copyId` replace that record with `originalId`. */
+  discardCopy(table: SyncTable, copyId: string, originalId: string): void {
+    this.delete(table, copyId);
+    this.touch(table, originalId);
+  }
+
   touchGroup(groupKey: string): void {
     this.listGroup(groupKey).forEach(({ table, id }) => this.touch(table, id));
   }

@@ -1,4 +1,5 @@
 // The server's form of a record: the fields that devices receive, plus what only the rules need.
+import { getOriginKey } from '../../src/core/copyIds';
 import type {
   CategoryFields,
   LinkFields,
@@ -68,9 +69,13 @@ export function getRecordKey(table: SyncTable, id: string): string {
   return `${table}:${id}`;
 }
 
+export function getOriginGroupKey(categoryId: string): string {
+  return `origin:${getOriginKey(categoryId)}`;
+}
+
 /**
  * A group is a set of live records that a rule loads together: a prompt's versions and links,
- * a tag's links, a category's prompts, all categories, or all presets.
+ * a tag's links, a category's prompts, the category of one origin, all categories, or all presets.
  */
 export function getGroupKeys(record: StoredRecord): string[] {
   if (isLiveRecord(record, 'versions')) {
@@ -83,10 +88,10 @@ export function getGroupKeys(record: StoredRecord): string[] {
   if (isLiveRecord(record, 'prompts') && record.fields.categoryId !== null) {
     return [getRecordKey('categories', record.fields.categoryId)];
   }
-  if (isLiveRecord(record, 'categories') || isLiveRecord(record, 'presets')) {
-    return [record.table];
+  if (isLiveRecord(record, 'categories')) {
+    return [record.table, getOriginGroupKey(record.id)];
   }
-  return [];
+  return isLiveRecord(record, 'presets') ? [record.table] : [];
 }
 
 export function getTrashedAt(record: StoredRecord): number | null {

@@ -6,7 +6,6 @@ import type {
   PromptVersion,
   Tag,
 } from '../core/records';
-import type { DeviceIdentity } from '../device/DeviceServices';
 
 /** Everything in a file besides its prompts. */
 export interface LibraryOutline {
@@ -27,7 +26,7 @@ export type PortableVersion = Pick<
   PromptVersion,
   'title' | 'body' | 'source' | 'createdAt'
 > &
-  Partial<DeviceIdentity>;
+  Partial<Pick<PromptVersion, 'id' | 'deviceId' | 'deviceName'>>;
 
 export interface PortablePrompt extends Omit<
   Prompt,

@@ -1,4 +1,5 @@
 // What a user does to prompts, through the app's repositories. Each action reports to the oracle.
+import { createCopyId } from '../../../src/core/copyIds';
 import type { PromptText } from '../../../src/core/records';
 import {
   duplicatePrompts,
@@ -102,17 +103,23 @@ async function importPrompt(
   const exporter = random.pickItem(devices) ?? device;
   const promptId = random.pickItem(Object.keys(exporter.getSnapshot().prompts));
   if (promptId && !device.getSnapshot().prompts[promptId] && !device.draft) {
-    const text = getCurrentText(exporter, promptId);
-    await device.db.write(['prompts'], tx =>
-      insertPrompts(tx, [
-        buildNewPrompt(tx, {
-          promptId,
-          text,
-          source: 'import',
-          initialFields: {},
-        }),
-      ]),
-    );
+    const copiedVersions = Object.entries(exporter.getSnapshot().versions)
+      .filter(([, version]) => version.promptId === promptId)
+      .map(([id, version]) => ({
+        ...version,
+        id: createCopyId(id, random.nextUuid()),
+      }));
+    const includesVersions = random.nextBoolean();
+    await device.db.write(['prompts'], tx => {
+      const prompt = buildNewPrompt(tx, {
+        promptId,
+        text: getCurrentText(exporter, promptId),
+        source: 'import',
+        initialFields: {},
+      });
+      const versions = includesVersions ? copiedVersions : prompt.versions;
+      return insertPrompts(tx, [{ ...prompt, versions }]);
+    });
   }
 }
 
@@ -249,7 +256,7 @@ async function undoLastAction(
 export const PROMPT_ACTIONS: UserAction[] = [
   { name: 'createPrompt', weight: 12, perform: createPrompt },
   { name: 'saveDraft', weight: 5, focus: 'text', perform: saveDraft },
-  { name: 'importPrompt', weight: 1, focus: 'deletion', perform: importPrompt },
+  { name: 'importPrompt', weight: 3, focus: 'deletion', perform: importPrompt },
   { name: 'undoLastAction', weight: 6, perform: undoLastAction },
   defineRecordAction('prompts', editPrompt, 25, 'text'),
   defineRecordAction('prompts', typeDraft, 6, 'text'),

@@ -1,10 +1,11 @@
+import { compact, uniq } from 'es-toolkit';
 import { parseLinkId } from '../../../src/core/sync/fields';
 import type {
   ItemAction,
   ItemEnvelope,
   QueueItem,
 } from '../../../src/core/sync/queueItems';
-import { getRecordKey } from '../storedRecords';
+import { getOriginGroupKey, getRecordKey } from '../storedRecords';
 import type { ItemOutcome, RecordSelection } from '../SyncStore';
 import type { WorkingSet } from '../WorkingSet';
 import { createCategory, deleteCategory, updateCategory } from './categories';
@@ -66,17 +67,18 @@ function getReferencedKeys({ table, recordId, payload }: QueueItem): string[] {
     const { promptId, tagId } = parseLinkId(recordId);
     return [getRecordKey('prompts', promptId), getRecordKey('tags', tagId)];
   }
-  const keys = [];
-  if ('versionId' in payload) {
-    keys.push(getRecordKey('versions', payload.versionId));
+  return 'versionId' in payload
+    ? [getRecordKey('versions', payload.versionId)]
+    : [];
+}
+
+function getPromptCategoryId({
+  payload,
+}: QueueItem): string | null | undefined {
+  if (payload.action === 'offerPrompt') {
+    return payload.prompt.categoryId;
   }
-  if (payload.action === 'offerPrompt' && payload.prompt.categoryId) {
-    keys.push(getRecordKey('categories', payload.prompt.categoryId));
-  }
-  if (payload.action === 'updatePrompt' && payload.fields.categoryId) {
-    keys.push(getRecordKey('categories', payload.fields.categoryId));
-  }
-  return keys;
+  return payload.action === 'updatePrompt' ? payload.fields.categoryId : null;
 }
 
 function getRequiredGroupKeys(item: QueueItem): string[] {
@@ -104,12 +106,15 @@ export function selectRequiredRecords(
   validItems: QueueItem[],
   invalidItems: ItemEnvelope[],
 ): RecordSelection {
+  const categoryIds = uniq(compact(validItems.map(getPromptCategoryId)));
   const recordKeys = new Set([
     ...items.map(({ table, recordId }) => getRecordKey(table, recordId)),
     ...validItems.flatMap(getReferencedKeys),
+    ...categoryIds.map(id => getRecordKey('categories', id)),
   ]);
   const groupKeys = new Set([
     ...validItems.flatMap(getRequiredGroupKeys),
+    ...categoryIds.map(getOriginGroupKey),
     ...invalidItems.flatMap(getDependentGroupKeys),
   ]);
   return { recordKeys: [...recordKeys], groupKeys: [...groupKeys] };

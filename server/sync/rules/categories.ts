@@ -3,11 +3,26 @@ import {
   getCategoryParentError,
 } from '../../../src/core/categoryTree';
 import type { QueueItem } from '../../../src/core/sync/queueItems';
-import { getRecordKey, type LiveRecord } from '../storedRecords';
+import {
+  getOriginGroupKey,
+  getRecordKey,
+  type LiveRecord,
+} from '../storedRecords';
 import type { ItemOutcome } from '../SyncStore';
 import type { WorkingSet } from '../WorkingSet';
 import { updateFields } from './lastWriterWins';
 import type { RuleContext } from './RuleContext';
+
+/** Returns the id of the live category that `categoryId` names or is a copy of, or else null. */
+export function resolveCategoryId(
+  records: WorkingSet,
+  categoryId: string | null,
+): string | null {
+  if (categoryId === null || records.findLive('categories', categoryId)) {
+    return categoryId;
+  }
+  return records.listGroup(getOriginGroupKey(categoryId))[0]?.id ?? null;
+}
 
 function isValidParent(
   categories: LiveRecord<'categories'>[],
@@ -34,13 +49,23 @@ export function createCategory(
   { records }: RuleContext,
   { recordId, payload: { fields } }: QueueItem<'createCategory'>,
 ): ItemOutcome {
-  if (!records.find('categories', recordId)) {
-    const ancestors = listPathToRoot(records, fields.parentId);
-    const parentId = isValidParent(ancestors, null, fields.parentId)
-      ? fields.parentId
-      : null;
-    records.write('categories', recordId, { fields: { ...fields, parentId } });
+  if (records.find('categories', recordId)) {
+    return null;
   }
+  const originalId = resolveCategoryId(records, recordId);
+  if (originalId) {
+    records.discardCopy('categories', recordId, originalId);
+    return null;
+  }
+  const parentId = resolveCategoryId(records, fields.parentId);
+  const isValid = isValidParent(
+    listPathToRoot(records, parentId),
+    null,
+    parentId,
+  );
+  records.write('categories', recordId, {
+    fields: { ...fields, parentId: isValid ? parentId : null },
+  });
   return null;
 }
 

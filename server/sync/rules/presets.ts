@@ -1,5 +1,6 @@
 // Presets have no History, so conflicting contents are kept as a second preset.
 import { isEqual } from 'es-toolkit';
+import { hasSameOrigin } from '../../../src/core/copyIds';
 import type { PromptText } from '../../../src/core/records';
 import { resolveSave } from '../../../src/core/saveRule';
 import type { PresetFields } from '../../../src/core/sync/fields';
@@ -36,6 +37,23 @@ function saveConflictCopy(
   return 'textConflict';
 }
 
+function createPreset(
+  { records }: RuleContext,
+  { recordId, payload: { fields } }: QueueItem<'savePreset'>,
+): void {
+  const original = records
+    .listLive('presets')
+    .find(
+      preset =>
+        isEqual(preset.fields, fields) && hasSameOrigin(preset.id, recordId),
+    );
+  if (original) {
+    records.discardCopy('presets', recordId, original.id);
+  } else {
+    records.write('presets', recordId, { fields });
+  }
+}
+
 export function savePreset(
   context: RuleContext,
   item: QueueItem<'savePreset'>,
@@ -44,7 +62,7 @@ export function savePreset(
   const { fields, base } = item.payload;
   const preset = records.find('presets', item.recordId);
   if (!preset) {
-    records.write('presets', item.recordId, { fields });
+    createPreset(context, item);
     return null;
   }
   if (

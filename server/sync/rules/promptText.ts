@@ -1,10 +1,13 @@
 // The items that carry a version. Whichever text does not become current stays in History.
+import { hasSameOrigin } from '../../../src/core/copyIds';
 import { isSameText, resolveSave } from '../../../src/core/saveRule';
 import type { PromptFields } from '../../../src/core/sync/fields';
 import type { QueueItem } from '../../../src/core/sync/queueItems';
 import type { ItemOutcome } from '../SyncStore';
+import { resolveCategoryId } from './categories';
 import { clampTime, type RuleContext } from './RuleContext';
 import {
+  findOriginalVersion,
   getHashedText,
   getNextSequence,
   insertVersion,
@@ -42,7 +45,7 @@ function createPrompt(context: RuleContext, item: VersionItem): void {
     fields: {
       ...fields,
       currentVersionId: payload.versionId,
-      categoryId: records.findLive('categories', fields.categoryId)?.id ?? null,
+      categoryId: resolveCategoryId(records, fields.categoryId),
       createdAt: clampTime(context, fields.createdAt),
       updatedAt: clampTime(context, fields.updatedAt),
       lastUsedAt: fields.lastUsedAt && clampTime(context, fields.lastUsedAt),
@@ -122,7 +125,7 @@ function resolveOfferedVersion(
   if (isSameText(stored, getHashedText(records, versionId))) {
     return null;
   }
-  if (heldVersionIds.includes(currentVersionId)) {
+  if (heldVersionIds.some(id => hasSameOrigin(id, currentVersionId))) {
     setCurrentVersion(context, item, versionId);
     setMergeMark(records, currentVersionId, true);
   } else {
@@ -169,6 +172,16 @@ export async function addVersion(
     } else if (payload.version.source === 'merge') {
       setMergeMark(records, payload.versionId, true);
     }
+    return null;
+  }
+  const original = findOriginalVersion(
+    records,
+    promptId,
+    payload.versionId,
+    payload.version,
+  );
+  if (original) {
+    records.discardCopy('versions', payload.versionId, original.id);
     return null;
   }
 

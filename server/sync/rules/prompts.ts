@@ -3,6 +3,7 @@ import type { QueueItem } from '../../../src/core/sync/queueItems';
 import { getRecordKey, type LiveRecord } from '../storedRecords';
 import type { ItemOutcome } from '../SyncStore';
 import type { WorkingSet } from '../WorkingSet';
+import { resolveCategoryId } from './categories';
 import { updateFields } from './lastWriterWins';
 import { clampTime, type RuleContext } from './RuleContext';
 import { listVersions } from './versions';
@@ -22,8 +23,8 @@ export function updatePrompt(
       ),
     });
   }
-  if (fields.categoryId && !records.findLive('categories', fields.categoryId)) {
-    fields.categoryId = null;
+  if (fields.categoryId) {
+    fields.categoryId = resolveCategoryId(records, fields.categoryId);
   }
   return updateFields(context, item, fields);
 }

@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+import { hasSameOrigin } from '../../../src/core/copyIds';
 import type { PromptText } from '../../../src/core/records';
 import { selectPrunedVersionIds } from '../../../src/core/saveRule';
 import type { VersionFields } from '../../../src/core/sync/fields';
@@ -30,6 +32,22 @@ export function getHashedText(
     throw new Error(`Version ${versionId} is not in the working set.`);
   }
   return { title: version.fields.title, body: version.metadata.bodyHash };
+}
+
+/** Returns the prompt's live version of which `versionId` is an unaltered copy. */
+export function findOriginalVersion(
+  records: WorkingSet,
+  promptId: string,
+  versionId: string,
+  { title, body }: PromptText,
+): LiveRecord<'versions'> | undefined {
+  const getBodyHash = once(() => computeSha256(body));
+  return listVersions(records, promptId).find(
+    ({ id, fields, metadata }) =>
+      fields.title === title &&
+      metadata.bodyHash === getBodyHash() &&
+      hasSameOrigin(id, versionId),
+  );
 }
 
 export function insertVersion(

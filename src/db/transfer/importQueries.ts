@@ -1,4 +1,5 @@
 // Finds what the library already holds of a file's prompts.
+import { hasSameOrigin } from '../../core/copyIds';
 import type { InstructionPreset, PromptText } from '../../core/records';
 import type { WriteTransaction } from '../LibraryDatabase';
 import type { PromptHeader } from '../prompts';
@@ -30,15 +31,15 @@ export async function hasImportVersion(
   return version !== undefined;
 }
 
-/** A restored preset has a new id, so its name and text count as a match too. */
+/** Undo gives a deleted preset an unrelated id, so its name and text count as a match too. */
 export async function hasPreset(
   tx: WriteTransaction,
   { id, name, text }: InstructionPreset,
 ): Promise<boolean> {
-  const preset = await tx.query
-    .selectFrom('presets')
-    .select('id')
-    .where(eb => eb.or([eb('id', '=', id), eb.and({ name, text })]))
-    .executeTakeFirst();
-  return preset !== undefined;
+  const presets = await tx.query.selectFrom('presets').selectAll().execute();
+  return presets.some(
+    preset =>
+      (preset.name === name && preset.text === text) ||
+      hasSameOrigin(preset.id, id),
+  );
 }

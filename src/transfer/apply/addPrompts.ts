@@ -1,5 +1,6 @@
 // The step that import and restore share: adding prompts that the library lacks.
 import { memoize } from 'es-toolkit';
+import { createCopyId } from '../../core/copyIds';
 import { TAG_COLORS, type Tag } from '../../core/records';
 import { isSameText } from '../../core/saveRule';
 import { buildTag } from '../../core/tags';
@@ -66,15 +67,15 @@ export async function applyOutline(
   return createCategoryResolver(tx, outline.categories);
 }
 
-/** The ids are always new: if the prompt was once purged, the server holds tombstones for the old ones. */
 function buildVersions(
   tx: WriteTransaction,
   prompt: IncomingPrompt,
 ): NewVersion[] {
-  const versions = prompt.versions.map(version => ({
-    ...buildNewVersion(tx, version, version.source),
-    ...version,
-  }));
+  const versions = prompt.versions.map(version => {
+    const randomId = tx.crypto.createUuid();
+    const id = version.id ? createCopyId(version.id, randomId) : randomId;
+    return { ...tx.identity, ...version, id };
+  });
   return versions.some(version => isSameText(version, prompt))
     ? versions
     : [...versions, buildNewVersion(tx, prompt, 'import')];

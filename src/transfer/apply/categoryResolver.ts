@@ -1,3 +1,4 @@
+import { createCopyId, getOriginKey } from '../../core/copyIds';
 import { MAX_CATEGORY_DEPTH } from '../../core/limits';
 import { getNameKey } from '../../core/normalizeText';
 import { insertCategory, readCategoryTree } from '../../db/categories';
@@ -39,14 +40,14 @@ function attachChild(
   return child;
 }
 
-/** The id is always new: the server may hold a permanent tombstone for the one in the file. */
 async function insertChild(
   tx: WriteTransaction,
   parent: ParentNode,
   name: string,
+  id: string = tx.crypto.createUuid(),
 ): Promise<ParentNode> {
   const category = await insertCategory(tx, {
-    id: tx.crypto.createUuid(),
+    id,
     name,
     parentId: parent.id,
     sortOrder: parent.nextSortOrder,
@@ -55,7 +56,7 @@ async function insertChild(
 }
 
 /**
- * Matches each of `fileCategories` (parents first) by id, or else by name under the same parent,
+ * Matches each of `fileCategories` (parents first) by origin, or else by name under the same parent,
  * and creates the rest. The resolver is valid only inside `tx`.
  */
 export async function createCategoryResolver(
@@ -65,28 +66,34 @@ export async function createCategoryResolver(
   const root = createParentNode(null, 0);
   // Holds the library's ids, and then also the file's.
   const nodesById = new Map<string | null, ParentNode>();
-  for (const category of (
-    await readCategoryTree(tx.query)
-  ).nodesById.values()) {
-    nodesById.set(
-      category.id,
-      attachChild(nodesById.get(category.parentId) ?? root, category),
-    );
+  const nodesByOrigin = new Map<string, ParentNode>();
+  const tree = await readCategoryTree(tx.query);
+  for (const category of tree.nodesById.values()) {
+    const parent = nodesById.get(category.parentId) ?? root;
+    const node = attachChild(parent, category);
+    nodesById.set(category.id, node);
+    nodesByOrigin.set(getOriginKey(category.id), node);
   }
 
-  const matchedNodes = new Set(
-    fileCategories.map(({ id }) => nodesById.get(id)),
-  );
+  const matchedNodes = new Set<ParentNode>();
+  for (const { id } of fileCategories) {
+    const node = nodesByOrigin.get(getOriginKey(id));
+    if (node) {
+      matchedNodes.add(node);
+      nodesById.set(id, node);
+    }
+  }
   for (const { id, name, parentId } of fileCategories) {
     const parent = nodesById.get(parentId) ?? root;
     if (nodesById.has(id)) {
       continue;
     }
+    const copyId = createCopyId(id, tx.crypto.createUuid());
     const node =
       parent.depth === MAX_CATEGORY_DEPTH
         ? parent
         : (findChildren(parent, name).find(child => !matchedNodes.has(child)) ??
-          (await insertChild(tx, parent, name)));
+          (await insertChild(tx, parent, name, copyId)));
     matchedNodes.add(node);
     nodesById.set(id, node);
   }

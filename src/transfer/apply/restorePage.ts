@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit';
+import { createCopyId } from '../../core/copyIds';
 import type { InstructionPreset } from '../../core/records';
 import { buildNewVersion } from '../../db/insertPrompts';
 import type { WriteTransaction } from '../../db/LibraryDatabase';
@@ -31,8 +32,8 @@ async function restorePresets(
       missingPresets.push(preset);
     }
   }
-  for (const { name, text } of missingPresets) {
-    await insertPreset(tx, { name, text });
+  for (const { id, ...fields } of missingPresets) {
+    await insertPreset(tx, fields, createCopyId(id, tx.crypto.createUuid()));
   }
 }
 

@@ -16,7 +16,7 @@ import {
   truncateText,
 } from '../../core/normalizeText';
 import { getPromptTextError } from '../../core/saveRule';
-import { versionFieldsSchema } from '../../core/sync/fields';
+import { idSchema, versionFieldsSchema } from '../../core/sync/fields';
 import { UserFacingError } from '../../core/UserFacingError';
 import { splitCategoryPath, splitTagNames } from '../nameLists';
 import type { PortablePrompt, PortableVersion } from '../portableRecords';
@@ -49,7 +49,10 @@ const versionsSchema = z.array(
   versionFieldsSchema
     .omit({ promptId: true, sequence: true })
     .partial({ deviceId: true, deviceName: true })
-    .extend({ createdAt: z.union([z.string(), z.number()]).optional() }),
+    .extend({
+      id: idSchema.optional().catch(undefined),
+      createdAt: z.union([z.string(), z.number()]).optional(),
+    }),
 );
 
 /** Exports written by spreadsheets hold a title such as 2024 as a number. */
