@@ -51,13 +51,14 @@ export function readLinkedPromptIds(
   );
 }
 
-/** Also deletes the tag's links. */
+/** Also deletes the tag's links. `targetTagId` is the tag that replaces it, if any. */
 export async function removeTag(
   tx: WriteTransaction,
   tagId: string,
+  targetTagId: string | null = null,
 ): Promise<void> {
   await tx.query.deleteFrom('tags').where('id', '=', tagId).execute();
-  await enqueueTagDeletion(tx, tagId);
+  await enqueueTagDeletion(tx, tagId, targetTagId);
 }
 
 export interface LinkUpdate {

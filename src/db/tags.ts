@@ -76,7 +76,7 @@ async function replaceTag(
   const targetUpdate =
     target &&
     (await updateTagLinks(tx, { tagId: target.id, promptIds, isLinked: true }));
-  await removeTag(tx, tagId);
+  await removeTag(tx, tagId, targetTagId);
   return { tag, promptIds, targetUpdate };
 }
 

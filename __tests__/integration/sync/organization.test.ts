@@ -17,7 +17,12 @@ import {
 import { getPrompt } from '../../../src/db/prompts';
 import { changePromptTags } from '../../../src/db/promptTags';
 import { recordPromptUse } from '../../../src/db/quickAccess';
-import { createTag, deleteTag, listTags } from '../../../src/db/tags';
+import {
+  createTag,
+  deleteTag,
+  listTags,
+  renameTag,
+} from '../../../src/db/tags';
 import {
   createSyncAccount,
   createSyncedPair,
@@ -116,6 +121,18 @@ describe('tags', () => {
     await createTag(tablet.db, 'CAFÉ');
     await syncInOrder(phone, tablet);
     expect(await listTags(tablet.db)).toMatchObject([{ name: 'café' }]);
+  });
+
+  test('a rename keeps a link that its device had not received', async () => {
+    const { phone, tablet, promptId } = await createSyncedPair();
+    const tag = await createTag(phone.db, 'work');
+    await syncInOrder(phone, tablet);
+    await changePromptTags(tablet.db, [promptId], { add: [tag] });
+    await renameTag(phone.db, tag.id, 'office');
+    await syncInOrder(tablet, phone, tablet);
+    expect(await listTags(tablet.db)).toMatchObject([
+      { name: 'office', promptCount: 1 },
+    ]);
   });
 
   test('a new link brings back a deleted tag', async () => {

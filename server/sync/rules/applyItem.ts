@@ -67,6 +67,9 @@ function getReferencedKeys({ table, recordId, payload }: QueueItem): string[] {
     const { promptId, tagId } = parseLinkId(recordId);
     return [getRecordKey('prompts', promptId), getRecordKey('tags', tagId)];
   }
+  if (payload.action === 'deleteTag' && payload.targetTagId) {
+    return [getRecordKey('tags', payload.targetTagId)];
+  }
   return 'versionId' in payload
     ? [getRecordKey('versions', payload.versionId)]
     : [];

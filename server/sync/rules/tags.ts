@@ -4,6 +4,7 @@ import { parseLinkId } from '../../../src/core/sync/fields';
 import type { QueueItem } from '../../../src/core/sync/queueItems';
 import { getRecordKey } from '../storedRecords';
 import type { ItemOutcome } from '../SyncStore';
+import type { WorkingSet } from '../WorkingSet';
 import { claimField } from './lastWriterWins';
 import type { RuleContext } from './RuleContext';
 
@@ -26,11 +27,35 @@ export function offerTag(
     : createTag(context, item);
 }
 
+/** The sender has relinked the prompts that it knew of. Another device may have tagged more since. */
+function copyUnseenLinks(
+  records: WorkingSet,
+  { recordId, revision }: QueueItem<'deleteTag'>,
+  targetTagId: string,
+): void {
+  for (const link of records.listLive(
+    'links',
+    getRecordKey('tags', recordId),
+  )) {
+    if (link.revision > revision) {
+      const { promptId } = link.fields;
+      records.write('links', `${promptId}:${targetTagId}`, {
+        fields: { promptId, tagId: targetTagId },
+      });
+    }
+  }
+}
+
 export function deleteTag(
   { records }: RuleContext,
-  { recordId }: QueueItem<'deleteTag'>,
+  item: QueueItem<'deleteTag'>,
 ): ItemOutcome {
+  const { recordId, payload } = item;
   if (records.findLive('tags', recordId)) {
+    const target = records.findLive('tags', payload.targetTagId ?? null);
+    if (target) {
+      copyUnseenLinks(records, item, target.id);
+    }
     records.deleteGroup(getRecordKey('tags', recordId));
     records.delete('tags', recordId);
   }

@@ -93,7 +93,11 @@ const payloadSchema = z.discriminatedUnion('action', [
     action: z.literal('updateTag'),
     fields: tagFieldsSchema.partial(),
   }),
-  z.object({ action: z.literal('deleteTag') }),
+  z.object({
+    action: z.literal('deleteTag'),
+    /** The tag that takes over its prompts after a rename or a merge. */
+    targetTagId: idSchema.nullish(),
+  }),
 
   z.object({ action: z.literal('createLink'), tag: tagFieldsSchema }),
   z.object({ action: z.literal('offerLink'), tag: tagFieldsSchema }),

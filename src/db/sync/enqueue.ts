@@ -139,12 +139,17 @@ export function enqueueTagField(
   });
 }
 
-/** The server deletes the tag's links. */
+/** The server deletes the tag's links, after copying to `targetTagId` those that this device lacks. */
 export function enqueueTagDeletion(
   tx: WriteTransaction,
   tagId: string,
+  targetTagId: string | null,
 ): Promise<void> {
-  return insertItems(tx, { action: 'deleteTag', recordId: sql.val(tagId) });
+  return insertItems(tx, {
+    action: 'deleteTag',
+    recordId: sql.val(tagId),
+    payload: { targetTagId: sql.val(targetTagId) },
+  });
 }
 
 export function enqueueLinks(
