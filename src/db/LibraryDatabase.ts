@@ -8,14 +8,7 @@ import type { LibrarySchema } from './schema';
 
 /** What a write changed. Tag links count as `prompts`; `tags` covers names and colors. */
 export type ChangeTopic =
-  | 'prompts'
-  | 'categories'
-  | 'tags'
-  | 'versions'
-  | 'presets'
-  | 'drafts'
-  | 'attempts'
-  | 'sync';
+  'prompts' | 'categories' | 'tags' | 'versions' | 'presets' | 'sync';
 
 export type ChangeListener = (topics: readonly ChangeTopic[]) => void;
 

@@ -9,7 +9,7 @@ export async function saveDraft(
   db: LibraryDatabase,
   draft: Draft,
 ): Promise<void> {
-  await db.write(['drafts'], tx =>
+  await db.write([], tx =>
     tx.query
       .replaceInto('drafts')
       .values({ promptId: draft.promptId, draftJson: JSON.stringify(draft) })
@@ -26,7 +26,7 @@ export async function deleteDraft(
   db: LibraryDatabase,
   promptId: string,
 ): Promise<void> {
-  await db.write(['drafts'], tx =>
+  await db.write([], tx =>
     tx.query.deleteFrom('drafts').where('promptId', '=', promptId).execute(),
   );
 }

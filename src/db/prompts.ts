@@ -20,14 +20,15 @@ export const HAS_UNSEEN_MERGE = sql`EXISTS (
   WHERE promptId = prompts.id AND source = 'merge' AND isMergeSeen = 0)`;
 
 // Derived rather than stored, so that it cannot disagree with the queue.
-const SYNC_STATE = sql<SyncState>`CASE
+export const SYNC_STATE = sql<SyncState>`CASE
   WHEN NOT EXISTS (SELECT 1 FROM syncState) THEN 'local'
-  WHEN ${HAS_UNSEEN_MERGE} THEN 'conflict'
   WHEN EXISTS (SELECT 1 FROM syncQueue WHERE recordId = prompts.id)
     OR prompts.id IN (SELECT recordId FROM syncParkedItems) THEN 'pending'
+  WHEN ${HAS_UNSEEN_MERGE} THEN 'conflict'
   ELSE 'synced' END`;
 
-function orderByIds<Row extends { id: string }>(
+/** Returns `rows` in the order of `ids`. */
+export function orderByIds<Row extends { id: string }>(
   rows: readonly Row[],
   ids: readonly string[],
 ): Row[] {

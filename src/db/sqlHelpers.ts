@@ -2,6 +2,8 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { LibraryKysely } from './LibraryDatabase';
 import type { SqlBoolean } from './schema';
 
+export type SqlFragment = RawBuilder<unknown>;
+
 export function toSqlBoolean(value: boolean): SqlBoolean {
   return value ? 1 : 0;
 }

@@ -14,12 +14,7 @@ import { enqueuePurge } from './sync/enqueue';
 import { getJoinedAccountId } from './sync/syncState';
 import { findUneditedPromptIds, type UndoableResult } from './undo';
 
-export const PURGE_TOPICS: ChangeTopic[] = [
-  'prompts',
-  'versions',
-  'drafts',
-  'attempts',
-];
+export const PURGE_TOPICS: ChangeTopic[] = ['prompts', 'versions'];
 
 /** Prompts deleted at or before the cutoff have expired: no list or count includes them. */
 export function getTrashCutoff(now: number): number {

@@ -37,7 +37,7 @@ test('a write to another topic causes no fetch', async () => {
   const { queryClient, resolvers } = observeQuery();
   resolvers[0]('first');
 
-  refetchLibraryQueries(queryClient, ['drafts']);
+  refetchLibraryQueries(queryClient, ['presets']);
   await flushPromises();
 
   expect(resolvers).toHaveLength(1);

@@ -31,12 +31,12 @@ test('syncState is local before the library has joined an account', async () => 
 });
 
 test('syncState follows the queue and the merge badge', async () => {
-  await markLibraryJoined(db);
-  await setPromptsFavorite(db, [ids[1]], true);
   await savePrompt(db, {
     promptId: ids[2],
     base: { title: 'Outdated', body: '' },
     text: { title: 'Local', body: '' },
   });
+  await markLibraryJoined(db);
+  await setPromptsFavorite(db, [ids[1]], true);
   expect(await listSyncStates()).toEqual(['synced', 'pending', 'conflict']);
 });

@@ -1,15 +1,13 @@
 // A query's scope and sort, as SQL over one of the list indexes.
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { getSubtreeIds } from '../../core/categoryTree';
 import type { LibraryQuery, LibraryScope } from '../../core/libraryQuery';
 import { readCategoryTree } from '../categories';
 import type { LibraryDatabase } from '../LibraryDatabase';
-import { selectJsonValues } from '../sqlHelpers';
+import { selectJsonValues, type SqlFragment } from '../sqlHelpers';
 import { getTrashCutoff } from '../trash';
 
-export type SqlFragment = RawBuilder<unknown>;
-
-/** A row's place in the sort order. `rowId` breaks ties. */
+/** A row's position in the sort order. `rowId` breaks ties. */
 export interface ListPosition {
   sortValue: string | number;
   rowId: number;

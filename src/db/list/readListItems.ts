@@ -12,8 +12,8 @@ import { sortTags } from '../../core/tags';
 import type { LibraryKysely } from '../LibraryDatabase';
 import { HAS_UNSEEN_MERGE } from '../prompts';
 import type { SqlBoolean } from '../schema';
-import { readJsonArray } from '../sqlHelpers';
-import type { ListPosition, ListView, SqlFragment } from './listView';
+import { readJsonArray, type SqlFragment } from '../sqlHelpers';
+import type { ListPosition, ListView } from './listView';
 
 export interface PromptListItem {
   id: string;

@@ -8,8 +8,7 @@ import {
   selectIndexMatches,
   type SearchIndexName,
 } from '../searchIndex';
-import { selectJsonValues } from '../sqlHelpers';
-import type { SqlFragment } from './listView';
+import { selectJsonValues, type SqlFragment } from '../sqlHelpers';
 
 export interface RowFilter {
   /** The exact test. */

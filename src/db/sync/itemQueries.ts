@@ -1,5 +1,5 @@
 // Builds queue items inside SQLite, so that queuing 50,000 prompts is one statement and loads no text.
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { PROMPT_METADATA_FIELDS } from '../../core/sync/fields';
 import {
   ACTION_TARGETS,
@@ -7,9 +7,8 @@ import {
   type SaveBase,
 } from '../../core/sync/queueItems';
 import type { WriteTransaction } from '../LibraryDatabase';
+import type { SqlFragment } from '../sqlHelpers';
 import { findSyncState } from './syncState';
-
-type SqlFragment = RawBuilder<unknown>;
 
 /** Selects one item per row of `source`. */
 export interface ItemQuery {

@@ -5,6 +5,7 @@ import type { SyncState } from '../../core/records';
 import { parseLinkId, type SyncTable } from '../../core/sync/fields';
 import { REQUEST_TOO_LARGE_MESSAGE } from '../../core/sync/messages';
 import type { LibraryDatabase } from '../LibraryDatabase';
+import { SYNC_STATE } from '../prompts';
 
 const MAX_LISTED_PARKED_ITEMS = 50;
 
@@ -82,20 +83,15 @@ export async function readSyncSummary(
   return { ...counts, parkedItems };
 }
 
-/** Derived rather than stored, so that a bulk action does not rewrite each prompt twice. */
+/** Null if the prompt is not stored. */
 export async function getPromptSyncState(
   db: LibraryDatabase,
   promptId: string,
-): Promise<SyncState> {
-  const syncState = sql<SyncState>`CASE
-    WHEN NOT EXISTS (SELECT 1 FROM syncState) THEN 'local'
-    WHEN EXISTS (SELECT 1 FROM syncQueue WHERE recordId = ${promptId}) THEN 'pending'
-    WHEN EXISTS (
-      SELECT 1 FROM promptVersions WHERE promptId = ${promptId} AND source = 'merge' AND isMergeSeen = 0
-    ) THEN 'conflict'
-    ELSE 'synced' END`;
-  const row = await db.read
-    .selectNoFrom(syncState.as('syncState'))
-    .executeTakeFirstOrThrow();
-  return row.syncState;
+): Promise<SyncState | null> {
+  const prompt = await db.read
+    .selectFrom('prompts')
+    .select(SYNC_STATE.as('syncState'))
+    .where('id', '=', promptId)
+    .executeTakeFirst();
+  return prompt?.syncState ?? null;
 }

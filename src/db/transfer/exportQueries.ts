@@ -3,6 +3,7 @@ import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Prompt, PromptVersion } from '../../core/records';
 import type { LibraryDatabase, LibraryKysely } from '../LibraryDatabase';
+import { orderByIds } from '../prompts';
 import { readValues, selectJsonValues } from '../sqlHelpers';
 
 export interface FullPrompt extends Omit<Prompt, 'syncState'> {
@@ -81,17 +82,13 @@ export async function readFullPrompts(
     version => version.promptId,
   );
 
-  const promptsById = new Map<string, FullPrompt>();
-  for (const row of rows) {
-    promptsById.set(row.id, {
-      ...row,
-      isFavorite: row.isFavorite === 1,
-      aiImproved: row.aiImproved === 1,
-      tags: JSON.parse(row.tags),
-      versions: versionsByPromptId[row.id],
-    });
-  }
-  return promptIds.flatMap(id => promptsById.get(id) ?? []);
+  return orderByIds(rows, promptIds).map(row => ({
+    ...row,
+    isFavorite: row.isFavorite === 1,
+    aiImproved: row.aiImproved === 1,
+    tags: JSON.parse(row.tags),
+    versions: versionsByPromptId[row.id],
+  }));
 }
 
 /** Whether `promptIds` holds every prompt outside Trash. */
