@@ -87,17 +87,15 @@ export async function createBackup(
     const file = (await files.listFiles('backups')).find(
       ({ name }) => name === PARTIAL_LOCATION.name,
     );
+    const latestFile = earlierBackups[0]?.file;
+    if (file && latestFile && (await hasSameContent(file, latestFile))) {
+      return 'unchanged';
+    }
     const onVerifyProgress = scaleProgress(onProgress, WRITE_PROGRESS_SHARE, 1);
     if (!file || !(await isRestorable(file, promptCount, onVerifyProgress))) {
       throw new UserFacingError(
         'The new backup couldn’t be read back, so it wasn’t kept.',
       );
-    }
-    if (
-      earlierBackups[0] &&
-      (await hasSameContent(file, earlierBackups[0].file))
-    ) {
-      return 'unchanged';
     }
     await files.renameFile(
       PARTIAL_LOCATION,
