@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type PressableProps } from 'react-native';
 import type { Colors } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/layout';
 import { HighlightPressable } from './HighlightPressable';
 import { Icon, type IconName } from './Icon';
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<
+  PressableProps,
+  'onLongPress' | 'onPressOut'
+> {
   icon: IconName;
   label: string;
   onPress(): void;
@@ -25,9 +28,11 @@ export function IconButton({
   iconSize,
   isDisabled,
   isChecked,
+  ...pressableProps
 }: IconButtonProps): ReactElement {
   return (
     <HighlightPressable
+      {...pressableProps}
       role={isChecked === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={isChecked}

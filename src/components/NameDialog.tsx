@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { NameRequest } from '../context/DialogContext';
-import { getUserMessage } from '../core/UserFacingError';
-import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useFormAction } from '../hooks/useFormAction';
 import { DialogFrame } from './DialogFrame';
 import { TextField } from './TextField';
 
@@ -15,14 +14,10 @@ export function NameDialog({
   onClose,
 }: NameDialogProps): ReactElement {
   const [name, setName] = useState(request.initialValue ?? '');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const submission = useAsyncAction(
-    async () => {
-      await request.onSubmit(name);
-      onClose();
-    },
-    error => setErrorMessage(getUserMessage(error)),
-  );
+  const submission = useFormAction(async () => {
+    await request.onSubmit(name);
+    onClose();
+  });
 
   return (
     <DialogFrame
@@ -32,9 +27,9 @@ export function NameDialog({
       onCancel={onClose}
     >
       <TextField
-        label={request.fieldLabel}
+        label="Name"
         value={name}
-        error={errorMessage}
+        error={submission.errorMessage}
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
@@ -42,7 +37,7 @@ export function NameDialog({
         onSubmitEditing={() => submission.run()}
         onChangeText={text => {
           setName(text);
-          setErrorMessage(null);
+          submission.clearError();
         }}
       />
     </DialogFrame>

@@ -1,24 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { TagColor } from '../core/records';
+import { RADIUS } from '../theme/layout';
 
-export function TagDot({
-  color,
-  size = 10,
-}: {
-  color: TagColor;
-  size?: number;
-}): ReactElement {
+export function TagDot({ color }: { color: TagColor }): ReactElement {
   const { tagColors } = useTheme();
-  return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        backgroundColor: tagColors[color],
-      }}
-    />
-  );
+  return <View style={[styles.dot, { backgroundColor: tagColors[color] }]} />;
 }
+
+const styles = StyleSheet.create({
+  dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
+});

@@ -23,7 +23,7 @@ interface TextFieldProps extends SheetTextInputProps {
   boxStyle?: StyleProp<ViewStyle>;
 }
 
-/** A labelled input with its error. Inside a sheet it keeps the sheet above the keyboard. */
+/** A labeled input with its error. Inside a sheet it keeps the sheet above the keyboard. */
 export function TextField({
   label,
   isLabelHidden = false,

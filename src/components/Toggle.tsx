@@ -7,7 +7,7 @@ import Animated, {
 import { createStylesHook } from '../context/ThemeContext';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/layout';
 
-interface ToggleProps {
+export interface ToggleProps {
   label: string;
   value: boolean;
   onChange(value: boolean): void;
@@ -18,6 +18,22 @@ const TRACK_HEIGHT = 31;
 const THUMB_INSET = 2;
 
 export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.touchArea}
+    >
+      <ToggleTrack value={value} />
+    </Pressable>
+  );
+}
+
+/** Only the track and thumb: the enclosing control has the role and handles presses. */
+export function ToggleTrack({ value }: { value: boolean }): ReactElement {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
@@ -30,17 +46,9 @@ export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
   }));
 
   return (
-    <Pressable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      style={styles.touchArea}
-    >
-      <View style={[styles.track, value && styles.activeTrack]}>
-        <Animated.View style={[styles.thumb, thumbPosition]} />
-      </View>
-    </Pressable>
+    <View style={[styles.track, value && styles.activeTrack]}>
+      <Animated.View style={[styles.thumb, thumbPosition]} />
+    </View>
   );
 }
 

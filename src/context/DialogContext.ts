@@ -9,7 +9,6 @@ export interface ConfirmationRequest {
 
 export interface NameRequest {
   title: string;
-  fieldLabel: string;
   initialValue?: string;
   submitLabel: string;
   /** A rejection is displayed at the field and keeps the dialog open. */

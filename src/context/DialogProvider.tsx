@@ -34,7 +34,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
     function requestConfirmation(
       request: ConfirmationRequest,
     ): Promise<boolean> {
-      // A replaced dialog counts as cancelled; resolving an answered one has no effect.
+      // A replaced dialog counts as canceled; resolving an answered one has no effect.
       latestConfirmation?.resolve(false);
       KeyboardController.dismiss();
       return new Promise(resolve => {

@@ -18,6 +18,13 @@ export const TEXT_VARIANTS = {
   secondary: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 12, lineHeight: 16 },
   captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  listHeading: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '600',
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
   code: { fontFamily: BUNDLED_FONTS.mono, fontSize: 14, lineHeight: 22 },
 } as const satisfies Record<string, TextStyle>;
 

@@ -16,7 +16,6 @@ export function useNewCategoryDialog(): (request: NewCategoryRequest) => void {
   return ({ parent, initialName, onCreated }) =>
     requestName({
       title: parent ? `New category in ${parent.name}` : 'New category',
-      fieldLabel: 'Name',
       initialValue: initialName,
       submitLabel: 'Create',
       async onSubmit(name) {

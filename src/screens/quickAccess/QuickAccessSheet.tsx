@@ -97,7 +97,7 @@ function QuickAccessList({ onClose }: { onClose(): void }): ReactElement {
         item.type === 'header' ? (
           <AppText
             role="heading"
-            variant="captionStrong"
+            variant="listHeading"
             color="mutedText"
             style={styles.header}
           >
@@ -116,7 +116,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.xs,
-    letterSpacing: 0.8,
-    textTransform: 'uppercase',
   },
 });

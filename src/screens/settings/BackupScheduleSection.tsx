@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Section } from '../../components/Section';
 import { SectionRow } from '../../components/SectionRow';
-import { Toggle } from '../../components/Toggle';
+import { ToggleRow } from '../../components/ToggleRow';
 import { formatRelativeTime } from '../../core/formatTime';
 import { BACKUP_HOURS_RANGE, SETTING_SCHEMAS } from '../../core/settings';
 import { useSetting } from '../../hooks/usePreference';
@@ -14,7 +14,6 @@ interface BackupScheduleSectionProps {
   backups: readonly Backup[] | undefined;
 }
 
-const TOGGLE_LABEL = 'Automatic backups';
 const DEFAULT_BACKUP_HOURS = SETTING_SCHEMAS.backupHours.parse(undefined);
 const ENABLED_HOURS_RANGE = { ...BACKUP_HOURS_RANGE, min: 1 };
 
@@ -33,15 +32,10 @@ export function BackupScheduleSection({
           : undefined
       }
     >
-      <SectionRow
-        label={TOGGLE_LABEL}
-        trailing={
-          <Toggle
-            label={TOGGLE_LABEL}
-            value={isEnabled}
-            onChange={value => setBackupHours(value ? DEFAULT_BACKUP_HOURS : 0)}
-          />
-        }
+      <ToggleRow
+        label="Automatic backups"
+        value={isEnabled}
+        onChange={value => setBackupHours(value ? DEFAULT_BACKUP_HOURS : 0)}
       />
       {isEnabled && (
         <StepperRow

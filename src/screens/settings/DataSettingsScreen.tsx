@@ -2,18 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import { SectionRow } from '../../components/SectionRow';
-import { Toggle } from '../../components/Toggle';
+import { ToggleRow } from '../../components/ToggleRow';
 import { useStartImport } from '../../context/ImportContext';
-import { useLibraryDatabase } from '../../context/LibraryContext';
-import { DEFAULT_LIBRARY_QUERY } from '../../core/libraryQuery';
-import { listPromptIds } from '../../db/promptList';
 import { useSetting } from '../../hooks/usePreference';
 import { ExportSheet } from '../transfer/ExportSheet';
 
-const CONFIRMATION_LABEL = 'Confirm before deleting';
-
 export function DataSettingsScreen(): ReactElement {
-  const db = useLibraryDatabase();
   const startImport = useStartImport();
   const [isExportOpen, setIsExportOpen] = useState(false);
   const [shouldConfirm, setShouldConfirm] = useSetting('confirmDestructive');
@@ -41,26 +35,15 @@ export function DataSettingsScreen(): ReactElement {
         title="Confirmations"
         footnote="When this is off, Delete forever and Empty trash also act without asking."
       >
-        <SectionRow
-          label={CONFIRMATION_LABEL}
-          trailing={
-            <Toggle
-              label={CONFIRMATION_LABEL}
-              value={shouldConfirm}
-              onChange={setShouldConfirm}
-            />
-          }
+        <ToggleRow
+          label="Confirm before deleting"
+          value={shouldConfirm}
+          onChange={setShouldConfirm}
         />
       </Section>
       <ExportSheet
         isOpen={isExportOpen}
         onClose={() => setIsExportOpen(false)}
-        scopes={[
-          {
-            label: 'All prompts',
-            getPromptIds: () => listPromptIds(db, DEFAULT_LIBRARY_QUERY),
-          },
-        ]}
       />
     </ScrollScreen>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
-import { createStylesHook } from '../../context/ThemeContext';
+import { VariableSpans } from '../../components/VariableSpans';
 import {
   AUTO_SAVE_SECONDS_RANGE,
   FONT_FAMILIES,
@@ -17,7 +17,6 @@ import { ChoiceRow } from './ChoiceRow';
 import { StepperRow } from './StepperRow';
 
 export function EditorSettingsScreen(): ReactElement {
-  const styles = useStyles();
   const [fontFamily, setFontFamily] = useSetting('fontFamily');
   const [fontSize, setFontSize] = useSetting('fontSize');
   const [lineSpacing, setLineSpacing] = useSetting('lineSpacing');
@@ -68,16 +67,11 @@ export function EditorSettingsScreen(): ReactElement {
       {/* Last, so that its changing height moves no control from under the thumb. */}
       <Section title="Preview">
         <AppText style={[styles.preview, previewFont]}>
-          Write a short, friendly email that introduces{' '}
-          <Text style={styles.variable}>{'{{product}}'}</Text> and ends with one
-          clear next step.
+          <VariableSpans text="Write a short, friendly email that introduces {{product}} and ends with one clear next step." />
         </AppText>
       </Section>
     </ScrollScreen>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  preview: { padding: SPACING.lg },
-  variable: { color: colors.accent, backgroundColor: colors.accentTint },
-}));
+const styles = StyleSheet.create({ preview: { padding: SPACING.lg } });

@@ -2,10 +2,9 @@ import { clamp, round } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { HighlightPressable } from '../../components/HighlightPressable';
-import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { createStylesHook } from '../../context/ThemeContext';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
+import { RADIUS, SPACING } from '../../theme/layout';
 
 interface StepperRowProps {
   label: string;
@@ -73,7 +72,6 @@ function StepButton({
   isDisabled,
   onStep,
 }: StepButtonProps): ReactElement {
-  const styles = useStyles();
   const [isHeld, setIsHeld] = useState(false);
   const repeatStep = useEffectEvent(onStep);
 
@@ -91,16 +89,15 @@ function StepButton({
   }, [isHeld]);
 
   return (
-    <HighlightPressable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onStep()}
+    <IconButton
+      icon={icon}
+      label={label}
+      color="text"
+      isDisabled={isDisabled}
+      onPress={onStep}
       onLongPress={() => setIsHeld(true)}
       onPressOut={() => setIsHeld(false)}
-      style={[styles.button, isDisabled && styles.disabled]}
-    >
-      <Icon name={icon} />
-    </HighlightPressable>
+    />
   );
 }
 
@@ -122,12 +119,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.mutedSurface,
   },
   value: { minWidth: 44, textAlign: 'center', fontVariant: ['tabular-nums'] },
-  button: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-  },
-  disabled: { opacity: 0.35 },
 }));

@@ -15,8 +15,9 @@ import {
   emailCodeSchema,
   type Session,
 } from '../../core/authContract';
+import { useFormAction } from '../../hooks/useFormAction';
 import { BUNDLED_FONTS } from '../../theme/typography';
-import { parseField, useFormAction } from './useFormAction';
+import { parseField } from './parseField';
 
 interface CodeStepProps {
   email: string;

@@ -6,7 +6,8 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { TextField } from '../../components/TextField';
 import { useBackendClient } from '../../context/AccountContext';
 import { EMAIL_CODE_LENGTH, emailSchema } from '../../core/authContract';
-import { parseField, useFormAction } from './useFormAction';
+import { useFormAction } from '../../hooks/useFormAction';
+import { parseField } from './parseField';
 
 interface EmailStepProps {
   email: string;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { VariableSpans } from '../../components/VariableSpans';
 import { createStylesHook } from '../../context/ThemeContext';
 import { RADIUS, SPACING } from '../../theme/layout';
 
@@ -20,15 +21,7 @@ function PromptCardsIllustration(): ReactElement {
           <Icon name="star" size={18} color="accent" />
         </View>
         <AppText variant="code" color="mutedText">
-          Announce{' '}
-          <AppText variant="code" color="accent" style={styles.variable}>
-            {'{{product}}'}
-          </AppText>{' '}
-          to{' '}
-          <AppText variant="code" color="accent" style={styles.variable}>
-            {'{{audience}}'}
-          </AppText>{' '}
-          in three short paragraphs.
+          <VariableSpans text="Announce {{product}} to {{audience}} in three short paragraphs." />
         </AppText>
       </View>
     </View>
@@ -54,7 +47,7 @@ export function Introduction(): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ colors, floatingSurface }) => ({
+const useStyles = createStylesHook(({ floatingSurface }) => ({
   introduction: {
     flexGrow: 1,
     maxHeight: 600,
@@ -79,5 +72,4 @@ const useStyles = createStylesHook(({ colors, floatingSurface }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  variable: { backgroundColor: colors.accentTint },
 }));

@@ -11,10 +11,10 @@ import { useServices } from '../../context/ServicesContext';
 import type { Session } from '../../core/authContract';
 import type { IdentityProvider } from '../../core/records';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useFormAction } from '../../hooks/useFormAction';
 import { SPACING } from '../../theme/layout';
 import { Introduction } from './Introduction';
 import { SIGN_IN_METHODS } from './signInMethods';
-import { useFormAction } from './useFormAction';
 
 interface MethodStepProps {
   hasBackButton: boolean;

@@ -8,12 +8,14 @@ import { SectionRow } from '../../components/SectionRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet, type SheetVisibilityProps } from '../../components/Sheet';
 import { SheetContent } from '../../components/SheetContent';
-import { Toggle } from '../../components/Toggle';
+import { ToggleRow } from '../../components/ToggleRow';
 import { useFlushEditor } from '../../context/EditorContext';
 import { useLibraryDatabase } from '../../context/LibraryContext';
 import { useServices } from '../../context/ServicesContext';
-import { getUserMessage } from '../../core/UserFacingError';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { DEFAULT_LIBRARY_QUERY } from '../../core/libraryQuery';
+import type { LibraryDatabase } from '../../db/LibraryDatabase';
+import { listPromptIds } from '../../db/promptList';
+import { useFormAction } from '../../hooks/useFormAction';
 import { SPACING } from '../../theme/layout';
 import type { ExportFormat } from '../../transfer/exportPrompts';
 import { TransferProgress } from './TransferProgress';
@@ -21,13 +23,18 @@ import { TransferProgress } from './TransferProgress';
 export interface ExportScope {
   label: string;
   /** In the order in which the prompts are written. */
-  getPromptIds(): Promise<readonly string[]>;
+  getPromptIds(db: LibraryDatabase): Promise<readonly string[]>;
 }
 
 interface ExportSheetProps extends SheetVisibilityProps {
-  /** The first one is preselected. */
-  scopes: readonly ExportScope[];
+  /** Listed before "All prompts". The first scope is preselected. */
+  narrowerScopes?: readonly ExportScope[];
 }
+
+const LIBRARY_SCOPE: ExportScope = {
+  label: 'All prompts',
+  getPromptIds: db => listPromptIds(db, DEFAULT_LIBRARY_QUERY),
+};
 
 const FORMAT_OPTIONS = [
   { value: 'json', label: 'JSON' },
@@ -46,20 +53,29 @@ const FORMAT_DESCRIPTIONS: Record<ExportFormat, string> = {
 const BASE_HEIGHT = 392;
 const SCOPE_ROW_HEIGHT = 53;
 
-export function ExportSheet(props: ExportSheetProps): ReactElement {
-  const { isOpen, onClose, scopes } = props;
+export function ExportSheet({
+  isOpen,
+  onClose,
+  narrowerScopes = [],
+}: ExportSheetProps): ReactElement {
+  const scopes = [...narrowerScopes, LIBRARY_SCOPE];
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
       height={BASE_HEIGHT + scopes.length * SCOPE_ROW_HEIGHT}
     >
-      <ExportForm {...props} />
+      <ExportForm scopes={scopes} onClose={onClose} />
     </Sheet>
   );
 }
 
-function ExportForm({ scopes, onClose }: ExportSheetProps): ReactElement {
+interface ExportFormProps {
+  scopes: readonly ExportScope[];
+  onClose(): void;
+}
+
+function ExportForm({ scopes, onClose }: ExportFormProps): ReactElement {
   const db = useLibraryDatabase();
   const { files, fileSharer } = useServices();
   const flushEditor = useFlushEditor();
@@ -67,42 +83,36 @@ function ExportForm({ scopes, onClose }: ExportSheetProps): ReactElement {
   const [scopeIndex, setScopeIndex] = useState(0);
   const [includeVersions, setIncludeVersions] = useState(false);
   const [fraction, setFraction] = useState(0);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   // Closing the sheet cancels the export.
   const abortController = useRef<AbortController>(null);
   useEffect(() => () => abortController.current?.abort(), []);
 
-  const exportAction = useAsyncAction(
-    async () => {
-      abortController.current = new AbortController();
-      const { signal } = abortController.current;
-      setErrorMessage(null);
-      setFraction(0);
-      // In the wide layout, the editor beside the list may hold unsaved text.
-      await flushEditor();
-      const { exportPrompts } = await import('../../transfer/exportPrompts');
-      const exportedFile = await exportPrompts(db, files, {
-        format,
-        promptIds: (await scopes[scopeIndex]?.getPromptIds()) ?? [],
-        includeVersions,
-        onProgress: setFraction,
-        signal,
-      });
-      if (exportedFile) {
-        await fileSharer.shareFile(
-          exportedFile.location,
-          exportedFile.mimeType,
-        );
-        onClose();
-      }
-    },
-    error => setErrorMessage(getUserMessage(error)),
-  );
+  const exportAction = useFormAction(async () => {
+    abortController.current = new AbortController();
+    const { signal } = abortController.current;
+    setFraction(0);
+    // In the wide layout, the editor beside the list may hold unsaved text.
+    await flushEditor();
+    const { exportPrompts } = await import('../../transfer/exportPrompts');
+    const exportedFile = await exportPrompts(db, files, {
+      format,
+      promptIds: (await scopes[scopeIndex]?.getPromptIds(db)) ?? [],
+      includeVersions,
+      onProgress: setFraction,
+      signal,
+    });
+    if (exportedFile) {
+      await fileSharer.shareFile(exportedFile.location, exportedFile.mimeType);
+      onClose();
+    }
+  });
 
   const footer = (
     <>
-      {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
+      {exportAction.errorMessage !== null && (
+        <Banner tone="danger" message={exportAction.errorMessage} />
+      )}
       {exportAction.isPending && (
         <TransferProgress label="Exporting" fraction={fraction} />
       )}
@@ -145,15 +155,10 @@ function ExportForm({ scopes, onClose }: ExportSheetProps): ReactElement {
         </Section>
         {format === 'json' && (
           <Section>
-            <SectionRow
+            <ToggleRow
               label="Include versions"
-              trailing={
-                <Toggle
-                  label="Include versions"
-                  value={includeVersions}
-                  onChange={setIncludeVersions}
-                />
-              }
+              value={includeVersions}
+              onChange={setIncludeVersions}
             />
           </Section>
         )}

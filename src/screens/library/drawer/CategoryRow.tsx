@@ -77,7 +77,6 @@ export function CategoryRow({
   function requestRename(): void {
     requestName({
       title: 'Rename category',
-      fieldLabel: 'Name',
       initialValue: name,
       submitLabel: 'Rename',
       onSubmit: newName => renameCategory(db, id, newName),

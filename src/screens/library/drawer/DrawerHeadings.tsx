@@ -29,7 +29,6 @@ export function TagsHeading(): ReactElement {
       onAdd={() =>
         requestName({
           title: 'New tag',
-          fieldLabel: 'Name',
           submitLabel: 'Create',
           onSubmit: name => createTag(db, name),
         })
@@ -51,7 +50,7 @@ function Heading({
     <View style={styles.heading}>
       <AppText
         role="heading"
-        variant="captionStrong"
+        variant="listHeading"
         color="mutedText"
         style={styles.title}
       >
@@ -76,5 +75,5 @@ const styles = StyleSheet.create({
     paddingLeft: 24,
     paddingRight: SPACING.md,
   },
-  title: { flex: 1, textTransform: 'uppercase', letterSpacing: 0.8 },
+  title: { flex: 1 },
 });

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { AppText } from '../../../components/AppText';
 import { RoundButton } from '../../../components/RoundButton';
-import { SyncStatusLabel } from '../../../components/SyncStatusLabel';
 import { createStylesHook } from '../../../context/ThemeContext';
 import type { CategoryNode } from '../../../core/categoryTree';
 import type { LibraryScope } from '../../../core/libraryQuery';
@@ -18,6 +17,7 @@ import { SCOPE_PREFERENCE, TAG_FILTER_PREFERENCE } from '../libraryView';
 import { DrawerList } from './DrawerList';
 import { DrawerNavigationContext } from './DrawerNavigation';
 import { MoveCategorySheet } from './MoveCategorySheet';
+import { SyncStatusLabel } from './SyncStatusLabel';
 import { TagColorSheet } from './TagColorSheet';
 
 interface LibraryDrawerProps {

@@ -99,7 +99,6 @@ export function TagRow({
           onSelect: () =>
             requestName({
               title: 'Rename tag',
-              fieldLabel: 'Name',
               initialValue: tag.name,
               submitLabel: 'Rename',
               onSubmit: renameOrMerge,

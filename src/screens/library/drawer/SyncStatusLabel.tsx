@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSyncIndicator } from '../hooks/useSyncIndicator';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/layout';
-import { AppText } from './AppText';
-import { HighlightPressable } from './HighlightPressable';
-import { Icon } from './Icon';
+import { AppText } from '../../../components/AppText';
+import { HighlightPressable } from '../../../components/HighlightPressable';
+import { Icon } from '../../../components/Icon';
+import { useSyncIndicator } from '../../../hooks/useSyncIndicator';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/layout';
 
 /** The sync state. Pressing it opens Settings → Sync. */
 export function SyncStatusLabel(): ReactElement {
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.sm,
+    paddingLeft: SPACING.md,
     borderRadius: RADIUS.card,
   },
   text: { flex: 1 },

@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import type { ZodType } from 'zod';
-import { getUserMessage, UserFacingError } from '../../core/UserFacingError';
-import { useAsyncAction, type AsyncAction } from '../../hooks/useAsyncAction';
+import { getUserMessage } from '../core/UserFacingError';
+import { useAsyncAction, type AsyncAction } from './useAsyncAction';
 
 interface FormAction<Args extends unknown[]> extends AsyncAction<Args> {
   errorMessage: string | null;
   clearError(): void;
 }
 
-/** Like useAsyncAction, but keeps a failure for display beside the field. */
+/** Like useAsyncAction, but keeps a failure for display in the form. */
 export function useFormAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
 ): FormAction<Args> {
@@ -25,13 +24,4 @@ export function useFormAction<Args extends unknown[]>(
     errorMessage,
     clearError: () => setErrorMessage(null),
   };
-}
-
-/** Throws the schema's own message, which is written for the user. */
-export function parseField(schema: ZodType<string>, text: string): string {
-  const result = schema.safeParse(text);
-  if (!result.success) {
-    throw new UserFacingError(result.error.issues[0]?.message);
-  }
-  return result.data;
 }
