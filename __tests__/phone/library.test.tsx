@@ -65,6 +65,15 @@ it('searches the bodies', async () => {
   await expectText('Menu');
 });
 
+it('offers no Retry for a search that is too long', async () => {
+  await launchApp([PROMPT]);
+
+  await enterText('Search', 'x'.repeat(501));
+
+  await expectText('A search can have at most 500 characters.');
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
 it('ends the selection on the back button', async () => {
   const phone = await launchApp([PROMPT]);
   await selectPrompt(PROMPT.title);

@@ -41,6 +41,18 @@ test('the page is accessible, signed in and signed out', async ({ page }) => {
   await expectAccessible(page);
 });
 
+test('Sync now says so when the device is offline', async ({
+  page,
+  context,
+}) => {
+  await context.setOffline(true);
+  await expectVisibleText(page, 'Offline');
+
+  await getButton(page, 'Sync now').click();
+
+  await expect(page.getByRole('alert')).toContainText('You’re offline');
+});
+
 test('signing out keeps the library', async ({ page }) => {
   await signOut(page);
   await page.reload();

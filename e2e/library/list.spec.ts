@@ -16,6 +16,7 @@ import {
   expectDrawerCounts,
   expectTitles,
   swipeRow,
+  undoFromToast,
 } from '../support/library';
 import { expect, test } from '../support/test';
 
@@ -86,6 +87,39 @@ test('the star adds a prompt to Favorites', async ({ page }) => {
   await getPromptRow(page, 'Weekly status update').getByLabel('Favorite').tap();
 
   await expectDrawerCounts(page, { Favorites: 4 });
+});
+
+test('a double tap on a star in Favorites leaves the next row a favorite', async ({
+  page,
+}) => {
+  await openView(page, 'Favorites');
+  // With the clock stopped, any two taps are a double tap.
+  await page.clock.setFixedTime(Date.now());
+
+  await getPromptRow(page, 'Launch email').getByLabel('Favorite').tap();
+  await expectTitles(page, ['Brand voice check', 'Pull request review']);
+  await getPromptRow(page, 'Brand voice check').getByLabel('Favorite').tap();
+
+  await expectDrawerCounts(page, { Favorites: 2 });
+});
+
+test('Undo brings back a row that its star removed from Favorites', async ({
+  page,
+}) => {
+  await openView(page, 'Favorites');
+  await getPromptRow(page, 'Launch email').getByLabel('Favorite').tap();
+  await undoFromToast(page);
+
+  await expectDrawerCounts(page, { Favorites: 3 });
+});
+
+test('a subcategory opened from its chip is visible in the drawer', async ({
+  page,
+}) => {
+  await openView(page, 'Work');
+  await getButton(page, 'Marketing').tap();
+
+  await expectDrawerCounts(page, { Marketing: 4 });
 });
 
 test('swiping right favorites', async ({ page }) => {

@@ -55,7 +55,7 @@ test('the second line is the matching passage, highlighted', async ({
 test('no results in a category offers to search All', async ({ page }) => {
   await openView(page, 'Personal');
   await searchFor(page, 'regex');
-  await getButton(page, 'Search All').click();
+  await getButton(page, 'Search all prompts').click();
 
   await expectTitles(page, ['Explain this regex']);
 });

@@ -1,3 +1,4 @@
+import { TEXT_VARIANTS } from '../../src/theme/typography';
 import {
   expectToast,
   expectView,
@@ -45,6 +46,17 @@ test('the selection survives a search, which reports how many are out of view', 
   await expect(page.getByText('2 out of view')).toBeVisible();
   await getBulkButton(page, 'Delete').click();
   await expect(getDialog(page)).toContainText('This includes 2 out of view.');
+});
+
+test('the count fits on one line on a narrow screen', async ({ page }) => {
+  await page.setViewportSize({ width: 280, height: 568 });
+  await selectPrompts(page, ['Launch email']);
+
+  const { height } = await page
+    .getByRole('heading', { name: '1 selected' })
+    .boundingBox();
+
+  expect(height).toBe(TEXT_VARIANTS.title.lineHeight);
 });
 
 test('Back closes the sheet first, then the selection', async ({ page }) => {

@@ -2,6 +2,7 @@ import {
   expectToast,
   expectView,
   getButton,
+  getDialog,
   getPromptRow,
   launchWithSampleLibrary,
   openDrawer,
@@ -13,6 +14,7 @@ import {
   expectDrawerCounts,
   expectTitles,
   getBulkButton,
+  searchFor,
   selectPrompts,
   undoFromToast,
 } from '../support/library';
@@ -66,6 +68,19 @@ test('a double tap on Restore leaves the next row in Trash', async ({
   await getButton(getPromptRow(page, '翻译助手'), 'Restore').tap();
 
   await expectDrawerCounts(page, { All: 15, Trash: 1 });
+});
+
+test('a double tap on Clear search does not press Empty trash', async ({
+  page,
+}) => {
+  await openView(page, 'Trash');
+  await searchFor(page, 'menu');
+  await expectView(page, 'Trash', 1);
+
+  await getButton(page, 'Clear search').dblclick();
+
+  await expectView(page, 'Trash', 2);
+  await expect(getDialog(page)).toBeHidden();
 });
 
 test('Delete forever removes only the selection', async ({ page }) => {

@@ -173,6 +173,14 @@ test('with confirmations off, Delete asks nothing', async ({ page }) => {
   await expect(getDialog(page)).toBeHidden();
 });
 
+test('a tap on its label flips a switch', async ({ page }) => {
+  await openSettings(page, 'Data');
+
+  await page.getByText('Confirm before deleting').tap();
+
+  await expect(getSwitch(page, 'Confirm before deleting')).not.toBeChecked();
+});
+
 test('one damaged stored value falls back alone', async ({ page }) => {
   await openSettings(page, 'Editor');
   await getRadio(page, 'Sans').click();

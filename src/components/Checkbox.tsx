@@ -6,6 +6,8 @@ import { Icon } from './Icon';
 
 export type CheckedState = boolean | 'mixed';
 
+export const CHECKBOX_SIZE = 24;
+
 interface CheckboxProps {
   checked: CheckedState;
   isRound?: boolean;
@@ -38,8 +40,8 @@ export function Checkbox({
 
 const useStyles = createStylesHook(({ colors }) => ({
   box: {
-    width: 24,
-    height: 24,
+    width: CHECKBOX_SIZE,
+    height: CHECKBOX_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 7,

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../context/ThemeContext';
 import { useBackButton } from '../hooks/useBackButton';
 import { RADIUS, SHADOWS, SPACING } from '../theme/layout';
-import { AppText } from './AppText';
 import { Button } from './Button';
+import { HeaderText } from './HeaderText';
 import { useModalRegistration } from './ModalBackground';
 
 interface DialogFrameProps {
@@ -27,6 +28,7 @@ export function DialogFrame({
   children,
 }: DialogFrameProps): ReactElement {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
   useBackButton(true, onCancel);
   useModalRegistration(true, onCancel);
 
@@ -42,12 +44,13 @@ export function DialogFrame({
       <ScrollView
         keyboardShouldPersistTaps="always"
         bounces={false}
+        style={{ marginTop: top, marginBottom: bottom }}
         contentContainerStyle={styles.centered}
       >
         <View style={styles.card}>
-          <AppText role="heading" variant="title">
+          <HeaderText role="heading" variant="title">
             {title}
-          </AppText>
+          </HeaderText>
           {children}
           <View style={styles.buttons}>
             <Button
@@ -90,7 +93,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   buttons: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // Stacked buttons have Cancel at the bottom.
+    flexWrap: 'wrap-reverse',
     gap: SPACING.sm,
     marginTop: SPACING.sm,
   },

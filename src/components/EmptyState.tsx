@@ -45,5 +45,10 @@ const styles = StyleSheet.create({
   },
   text: { maxWidth: 360, textAlign: 'center' },
   message: { fontWeight: '500' },
-  actions: { alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.sm },
+  actions: {
+    minWidth: 128,
+    maxWidth: '100%',
+    gap: SPACING.xs,
+    marginTop: SPACING.sm,
+  },
 });

@@ -10,7 +10,7 @@ import { SpringPressable } from './SpringPressable';
 interface RoundIconProps {
   icon: IconName;
   /** `floating` on the canvas, `muted` in a sheet, `plain` inside a row. */
-  variant?: 'floating' | 'muted' | 'primary' | 'plain';
+  variant?: 'floating' | 'muted' | 'primary' | 'danger' | 'plain';
   size?: number;
 }
 
@@ -18,6 +18,7 @@ const ICON_COLORS = {
   floating: 'text',
   muted: 'text',
   primary: 'onPrimary',
+  danger: 'danger',
   plain: 'mutedText',
 } as const;
 const ICON_SIZE_RATIO = 0.44;
@@ -93,5 +94,6 @@ const useStyles = createStylesHook(({ colors, floatingSurface }) => ({
   floating: floatingSurface,
   muted: { backgroundColor: colors.mutedSurface },
   primary: { backgroundColor: colors.primary },
+  danger: { backgroundColor: colors.dangerSurface },
   plain: {},
 }));

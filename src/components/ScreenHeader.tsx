@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HEADER_BUTTON_SIZE, SPACING } from '../theme/layout';
-import { AppText } from './AppText';
+import { HeaderText } from './HeaderText';
 import { RoundButton } from './RoundButton';
 
 export interface ScreenHeaderProps {
@@ -44,23 +44,23 @@ export function ScreenHeader({
       />
       <View style={styles.titles}>
         {overline ? (
-          <AppText
+          <HeaderText
             variant="caption"
             color="mutedText"
             numberOfLines={1}
             style={styles.centered}
           >
             {overline}
-          </AppText>
+          </HeaderText>
         ) : null}
-        <AppText
+        <HeaderText
           role="heading"
           variant="title"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.centered}
         >
           {title}
-        </AppText>
+        </HeaderText>
       </View>
       <View style={styles.action}>{action}</View>
     </HeaderRow>

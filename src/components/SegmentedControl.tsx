@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../context/ThemeContext';
 import { MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING } from '../theme/layout';
+import { LARGE_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { HighlightPressable } from './HighlightPressable';
 
@@ -13,6 +14,7 @@ interface SegmentedControlProps<Value> {
   onChange(value: Value): void;
 }
 
+/** The labels share one row, so their growth is limited before a word would break. */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -36,6 +38,7 @@ export function SegmentedControl<Value>({
             <AppText
               variant="label"
               color={isSelected ? 'text' : 'mutedText'}
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
               style={styles.label}
             >
               {option.label}

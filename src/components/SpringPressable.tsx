@@ -11,6 +11,7 @@ import Animated, {
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
+import { RADIUS } from '../theme/layout';
 
 interface SpringPressableProps extends Omit<
   PressableProps,
@@ -44,9 +45,18 @@ export function SpringPressable({
       onPress={() => onPress()}
       onPressIn={() => scale.set(withSpring(pressedScale, SPRING_CONFIG))}
       onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
-      style={[style, pressableProps.disabled && styles.disabled, animatedStyle]}
+      style={[
+        styles.button,
+        style,
+        pressableProps.disabled && styles.disabled,
+        animatedStyle,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ disabled: { opacity: 0.45 } });
+const styles = StyleSheet.create({
+  // The keyboard's focus indicator takes this shape.
+  button: { borderRadius: RADIUS.pill },
+  disabled: { opacity: 0.45 },
+});

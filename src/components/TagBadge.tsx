@@ -1,19 +1,28 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { Tag } from '../core/records';
 import { getTint } from '../theme/colors';
 import { SPACING } from '../theme/layout';
 import { AppText } from './AppText';
 
-export function TagBadge({ tag }: { tag: Tag }): ReactElement {
+interface TagBadgeProps {
+  tag: Tag;
+  style?: StyleProp<TextStyle>;
+}
+
+export function TagBadge({ tag, style }: TagBadgeProps): ReactElement {
   const { tagColors, scheme } = useTheme();
   const color = tagColors[tag.color];
   return (
     <AppText
       variant="caption"
       numberOfLines={1}
-      style={[styles.badge, { color, backgroundColor: getTint(color, scheme) }]}
+      style={[
+        styles.badge,
+        { color, backgroundColor: getTint(color, scheme) },
+        style,
+      ]}
     >
       {tag.name}
     </AppText>

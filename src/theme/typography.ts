@@ -9,6 +9,11 @@ export const BUNDLED_FONTS: Record<Settings['fontFamily'], string> = {
   serif: 'IBMPlexSerif-Regular',
 };
 
+/** From this system font scale, names wrap instead of being truncated after a few letters. */
+export const LARGE_FONT_SCALE = 1.5;
+/** A header's text shares its row with buttons, so it grows less, as in the system's navigation bars. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+
 export const TEXT_VARIANTS = {
   wordmark: { fontFamily: 'IBMPlexSerif-Bold', fontSize: 28, lineHeight: 36 },
   title: { fontSize: 18, lineHeight: 24, fontWeight: '700' },

@@ -8,6 +8,7 @@ import type { CategoryNode } from '../../core/categoryTree';
 import { usePreference } from '../../hooks/usePreference';
 import { useTags } from '../../hooks/useTags';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
+import { useExpandedCategories } from './drawer/useExpandedCategories';
 import { useLibraryState } from './libraryState';
 import {
   SCOPE_PREFERENCE,
@@ -112,6 +113,7 @@ function TagChips({ isCrowded }: { isCrowded: boolean }): ReactElement | null {
 
 function CategoryChips({ category }: { category: CategoryNode }): ReactElement {
   const [scope, setScope] = usePreference(SCOPE_PREFERENCE);
+  const { expandCategory } = useExpandedCategories();
   const isOnlyThisLevel =
     scope.type === 'category' && !scope.includeDescendants;
   const { id, parentId, path, children } = category;
@@ -121,6 +123,12 @@ function CategoryChips({ category }: { category: CategoryNode }): ReactElement {
     includeDescendants: boolean = true,
   ): void {
     setScope({ type: 'category', categoryId, includeDescendants });
+  }
+
+  function openChild(childId: string): void {
+    // Keeps the current category visible in the drawer.
+    expandCategory(id);
+    openCategory(childId);
   }
 
   return (
@@ -146,7 +154,7 @@ function CategoryChips({ category }: { category: CategoryNode }): ReactElement {
           key={child.id}
           label={child.name}
           icon="folder-outline"
-          onPress={() => openCategory(child.id)}
+          onPress={() => openChild(child.id)}
         />
       ))}
     </>
@@ -159,7 +167,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.xs,
+    paddingVertical: 2,
   },
   search: { flexGrow: 1, width: 200, flexDirection: 'row' },
 });

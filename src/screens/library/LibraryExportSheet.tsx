@@ -31,7 +31,7 @@ export function LibraryExportSheet({
   }
   if (collection !== 'all' || isFiltered) {
     scopes.push({
-      label: isFiltered ? `Current results in ${name}` : name,
+      label: isFiltered ? 'Current results' : name,
       getPromptIds: db => listPromptIds(db, query),
     });
   }

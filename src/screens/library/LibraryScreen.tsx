@@ -12,16 +12,21 @@ import { EditorPane } from '../editor/EditorPane';
 import { LibraryDrawer } from './drawer/LibraryDrawer';
 import { LibraryPane } from './LibraryPane';
 import { createLibraryStore, LibraryStoreContext } from './libraryState';
+import { useListLayout } from './useListLayout';
 
 export function LibraryScreen(): ReactElement {
   const styles = useStyles();
   const [libraryStore] = useState(createLibraryStore);
   const [isDrawerRequested, setIsDrawerRequested] = useState(false);
   const { hasEditorColumn, hasDrawerColumn } = useWindowLayout();
-  const drawerWidth = Math.min(
-    DRAWER_WIDTH,
-    useWindowDimensions().width - MIN_TOUCH_SIZE,
-  );
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const listWidth = useListLayout().width;
+  const drawerWidth = hasDrawerColumn
+    ? DRAWER_WIDTH
+    : Math.min(
+        DRAWER_WIDTH * Math.max(fontScale, 1),
+        windowWidth - MIN_TOUCH_SIZE,
+      );
   const isDrawerOpen = isDrawerRequested && !hasDrawerColumn;
 
   const openDrawer = useCallback(() => {
@@ -51,7 +56,11 @@ export function LibraryScreen(): ReactElement {
         <Screen>
           <View style={styles.columns}>
             <View
-              style={hasEditorColumn ? styles.listColumn : styles.container}
+              style={
+                hasEditorColumn
+                  ? [styles.listColumn, { width: listWidth }]
+                  : styles.container
+              }
             >
               <LibraryPane
                 onOpenDrawer={hasDrawerColumn ? undefined : openDrawer}
@@ -69,10 +78,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   container: { flex: 1, overflow: 'hidden' },
   overlay: { backgroundColor: colors.drawerOverlay },
   columns: { flex: 1, flexDirection: 'row' },
-  listColumn: {
-    width: '46%',
-    maxWidth: 390,
-    borderRightWidth: 1,
-    borderRightColor: colors.border,
-  },
+  listColumn: { borderRightWidth: 1, borderRightColor: colors.border },
 }));

@@ -1,13 +1,13 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { HeaderText } from '../../components/HeaderText';
 import { formatNumber } from '../../core/formatCount';
 import { countPrompts } from '../../db/promptCounts';
 import { useLibraryQuery } from '../../hooks/useLibraryQuery';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useCurrentQuery, useCurrentScope } from './libraryView';
 import { LIST_TOPICS, usePromptPages } from './list/usePromptPages';
+import { useListLayout } from './useListLayout';
 
 /** The view's name and its number of prompts, under the path of a nested category. */
 export function LibraryTitle({
@@ -16,7 +16,7 @@ export function LibraryTitle({
   isCentered: boolean;
 }): ReactElement {
   const { name, category } = useCurrentScope();
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow } = useListLayout();
   const query = useCurrentQuery();
   const pages = usePromptPages(query);
   // Counting begins after the first page has arrived, so that it never delays that page.
@@ -35,7 +35,7 @@ export function LibraryTitle({
   return (
     <View style={[styles.container, isCentered && styles.centered]}>
       {parentPath ? (
-        <AppText
+        <HeaderText
           variant="caption"
           color="mutedText"
           numberOfLines={1}
@@ -43,7 +43,7 @@ export function LibraryTitle({
           style={styles.shrinkable}
         >
           {parentPath}
-        </AppText>
+        </HeaderText>
       ) : null}
       <View
         accessible
@@ -51,12 +51,15 @@ export function LibraryTitle({
         aria-label={`${name} ${countText}`}
         style={[styles.shrinkable, isNarrow ? styles.centered : styles.inline]}
       >
-        <AppText variant="title" numberOfLines={1} style={styles.shrinkable}>
+        <HeaderText variant="title" numberOfLines={1} style={styles.shrinkable}>
           {name}
-        </AppText>
-        <AppText variant={isNarrow ? 'caption' : 'secondary'} color="mutedText">
+        </HeaderText>
+        <HeaderText
+          variant={isNarrow ? 'caption' : 'secondary'}
+          color="mutedText"
+        >
           {countText}
-        </AppText>
+        </HeaderText>
       </View>
     </View>
   );

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { RoundButton } from '../../components/RoundButton';
 import { useLibraryCounts } from '../../hooks/useLibraryCounts';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { FLOATING_CONTROL_SIZE } from '../../theme/layout';
+import { TapGuard } from '../improve/TapGuard';
 import { useLibraryState } from './libraryState';
 import { useCurrentScope } from './libraryView';
 import { SearchField } from './SearchField';
@@ -26,7 +28,6 @@ function MainButton(): ReactElement | null {
   const { collection } = useCurrentScope();
   const trashCount = useLibraryCounts()?.collections.trash ?? 0;
   const createPrompt = useCreatePromptInView();
-  const { emptyTrash } = usePromptActions();
 
   if (hasSearch) {
     return (
@@ -39,9 +40,7 @@ function MainButton(): ReactElement | null {
     );
   }
   if (collection === 'trash') {
-    return trashCount > 0 ? (
-      <Button label="Empty trash" variant="danger" onPress={emptyTrash} />
-    ) : null;
+    return trashCount > 0 ? <EmptyTrashButton /> : null;
   }
   return (
     <RoundButton
@@ -50,6 +49,30 @@ function MainButton(): ReactElement | null {
       size={FLOATING_CONTROL_SIZE}
       onPress={createPrompt}
     />
+  );
+}
+
+/** Guarded, because it replaces Clear search and Delete forever under the finger, and has no Undo. */
+function EmptyTrashButton(): ReactElement {
+  const { emptyTrash } = usePromptActions();
+  const { hasLargeText } = useWindowLayout();
+  const buttonProps = {
+    label: 'Empty trash',
+    variant: 'danger',
+    onPress: emptyTrash,
+  } as const;
+  return (
+    <TapGuard>
+      {hasLargeText ? (
+        <RoundButton
+          {...buttonProps}
+          icon="trash-outline"
+          size={FLOATING_CONTROL_SIZE}
+        />
+      ) : (
+        <Button {...buttonProps} />
+      )}
+    </TapGuard>
   );
 }
 

@@ -61,7 +61,11 @@ export function TagChecklist<ListedTag extends Tag>({
             <AppText numberOfLines={2} style={styles.name}>
               {tag.name}
             </AppText>
-            <AppText variant="secondary" color="mutedText">
+            <AppText
+              variant="secondary"
+              color="mutedText"
+              style={styles.detail}
+            >
               {getDetail(tag)}
             </AppText>
           </View>
@@ -85,10 +89,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
+    paddingVertical: SPACING.xs,
     paddingRight: SPACING.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  name: { flex: 1, textAlign: 'left' },
+  name: { flex: 1, minWidth: 0, textAlign: 'left' },
+  detail: { maxWidth: '45%', textAlign: 'right' },
   emptyMessage: { padding: SPACING.xl, textAlign: 'center' },
 }));

@@ -15,7 +15,7 @@ export function useNewCategoryDialog(): (request: NewCategoryRequest) => void {
 
   return ({ parent, initialName, onCreated }) =>
     requestName({
-      title: parent ? `New category in ${parent.name}` : 'New category',
+      title: parent ? `New category in “${parent.name}”` : 'New category',
       initialValue: initialName,
       submitLabel: 'Create',
       async onSubmit(name) {

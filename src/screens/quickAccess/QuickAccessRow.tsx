@@ -25,11 +25,16 @@ export function QuickAccessRow({
       onPress={() => onCopy(prompt.id)}
     >
       <View style={styles.texts}>
-        <AppText variant="rowTitle" numberOfLines={1}>
+        <AppText variant="rowTitle" numberOfLines={1} style={styles.text}>
           {title}
         </AppText>
         {prompt.firstLine !== '' && (
-          <AppText variant="secondary" color="mutedText" numberOfLines={1}>
+          <AppText
+            variant="secondary"
+            color="mutedText"
+            numberOfLines={1}
+            style={styles.text}
+          >
             {prompt.firstLine}
           </AppText>
         )}
@@ -52,5 +57,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg,
   },
   texts: { flex: 1 },
+  text: { textAlign: 'left' },
   icon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
 });

@@ -5,6 +5,7 @@ import { Section } from '../../components/Section';
 import { DEFAULT_LIBRARY_QUERY } from '../../core/libraryQuery';
 import { DENSITIES } from '../../core/settings';
 import { listPrompts } from '../../db/promptList';
+import { useCategoryTree } from '../../hooks/useCategoryTree';
 import { useLibraryQuery } from '../../hooks/useLibraryQuery';
 import { useSetting } from '../../hooks/usePreference';
 import { SPACING } from '../../theme/layout';
@@ -16,6 +17,7 @@ const PREVIEW_ROW_COUNT = 3;
 export function LayoutSettingsScreen(): ReactElement {
   const [density, setDensity] = useSetting('density');
   const [now] = useState(Date.now);
+  const { nodesById } = useCategoryTree();
   const isCompact = density === 'compact';
   const { data: preview } = useLibraryQuery(
     ['prompts', 'tags'],
@@ -46,8 +48,10 @@ export function LayoutSettingsScreen(): ReactElement {
             >
               <PromptSummary
                 prompt={prompt}
+                categoryName={nodesById.get(prompt.categoryId ?? '')?.name}
                 isCompact={isCompact}
                 hasButtons={false}
+                reservedWidth={4 * SPACING.lg}
                 now={now}
               />
             </View>

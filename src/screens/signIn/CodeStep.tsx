@@ -80,7 +80,7 @@ export function CodeStep({
       />
       <Button
         label="Send a new code"
-        variant="muted"
+        variant="floating"
         size="small"
         isBusy={resendCode.isPending}
         onPress={resendCode.run}

@@ -6,6 +6,7 @@ import { SectionRow } from '../../components/SectionRow';
 import { useSyncStatus } from '../../context/SyncContext';
 import { formatCount, formatNumber } from '../../core/formatCount';
 import { formatDateTime } from '../../core/formatTime';
+import { UserFacingError } from '../../core/UserFacingError';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSyncIndicator } from '../../hooks/useSyncIndicator';
 
@@ -32,7 +33,14 @@ export function SyncStatusSections(): ReactElement {
   const { state, lastSyncAt, waitingCount, parkedItems, parkedCount, syncNow } =
     useSyncStatus();
   const { icon, text, needsAttention } = useSyncIndicator();
-  const syncAction = useAsyncAction(syncNow);
+  const syncAction = useAsyncAction(async () => {
+    await syncNow();
+    if (state === 'offline') {
+      throw new UserFacingError(
+        'You’re offline. Sync resumes when you reconnect.',
+      );
+    }
+  });
   const isDelayed = state === 'offline' || state === 'retrying';
 
   return (

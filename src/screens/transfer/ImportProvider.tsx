@@ -44,16 +44,12 @@ export function ImportProvider({ children }: PropsWithChildren): ReactElement {
   const phase = useRef<'idle' | 'picking' | 'running'>('idle');
 
   const runJob = useCallback(
-    async (kind: ImportJob['kind'], file: ReadableFile) => {
+    async (kind: ImportJob['kind'], file: ReadableFile, sourceName: string) => {
       const abortController = new AbortController();
       const { signal } = abortController;
       const onProgress = (fraction: number): void =>
         setState({ status: 'running', fraction });
-      setJob({
-        kind,
-        fileName: file.name,
-        stop: () => abortController.abort(),
-      });
+      setJob({ kind, sourceName, stop: () => abortController.abort() });
       onProgress(0);
       setIsSheetOpen(true);
       try {
@@ -70,7 +66,7 @@ export function ImportProvider({ children }: PropsWithChildren): ReactElement {
   );
 
   const startJob = useCallback(
-    async (kind: ImportJob['kind'], givenFile?: ReadableFile) => {
+    async (kind: ImportJob['kind'], backupFile?: ReadableFile) => {
       if (phase.current === 'running') {
         setIsSheetOpen(true);
       }
@@ -79,10 +75,14 @@ export function ImportProvider({ children }: PropsWithChildren): ReactElement {
       }
       try {
         phase.current = 'picking';
-        const file = givenFile ?? (await filePicker.pickFile());
+        const file = backupFile ?? (await filePicker.pickFile());
         if (file) {
           phase.current = 'running';
-          await runJob(kind, file);
+          await runJob(
+            kind,
+            file,
+            backupFile ? 'Backup on this device' : file.name,
+          );
         }
       } catch (error) {
         showError(error);

@@ -11,7 +11,8 @@ import { TransferProgress } from './TransferProgress';
 
 export interface ImportJob {
   kind: 'import' | 'restore';
-  fileName: string;
+  /** Names the file for the user. */
+  sourceName: string;
   stop(): void;
 }
 
@@ -57,7 +58,7 @@ export function ImportSheet({
     >
       <SheetContent
         title={labels.title}
-        subtitle={job.fileName}
+        subtitle={job.sourceName}
         footer={footers[state.status]}
       >
         {state.status === 'running' && (

@@ -1,6 +1,4 @@
-import { union, xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { useDialogs } from '../../../context/DialogContext';
 import { useLibraryDatabase } from '../../../context/LibraryContext';
 import { useToast } from '../../../context/ToastContext';
@@ -15,17 +13,12 @@ import { renameCategory, reorderCategory } from '../../../db/categories';
 import { deleteCategory } from '../../../db/deleteCategory';
 import { useCategoryTree } from '../../../hooks/useCategoryTree';
 import { useLibraryCounts } from '../../../hooks/useLibraryCounts';
-import { usePreference } from '../../../hooks/usePreference';
 import { useUndoableAction } from '../../../hooks/useUndoableAction';
 import { BranchToggle } from '../../organize/BranchToggle';
 import { useNewCategoryDialog } from '../../organize/useNewCategoryDialog';
 import { useDrawerNavigation } from './DrawerNavigation';
 import { DrawerRow } from './DrawerRow';
-
-export const EXPANDED_CATEGORIES_PREFERENCE = {
-  key: 'library.expandedCategoryIds',
-  schema: z.array(z.string()).catch([]),
-};
+import { useExpandedCategories } from './useExpandedCategories';
 
 function describeDeletion(category: CategoryNode, promptCount: number): string {
   const sentences = [
@@ -51,9 +44,8 @@ export function CategoryRow({
   const db = useLibraryDatabase();
   const tree = useCategoryTree();
   const counts = useLibraryCounts();
-  const [expandedIds, setExpandedIds] = usePreference(
-    EXPANDED_CATEGORIES_PREFERENCE,
-  );
+  const { isExpanded, expandCategory, toggleCategory } =
+    useExpandedCategories();
   const { openView, showMoveSheet } = useDrawerNavigation();
   const { requestName, confirmDestructiveAction } = useDialogs();
   const { showError } = useToast();
@@ -69,7 +61,7 @@ export function CategoryRow({
     } else {
       openNewCategoryDialog({
         parent: category,
-        onCreated: () => setExpandedIds(union(expandedIds, [id])),
+        onCreated: () => expandCategory(id),
       });
     }
   }
@@ -108,8 +100,8 @@ export function CategoryRow({
       leading={
         <BranchToggle
           category={category}
-          isExpanded={expandedIds.includes(id)}
-          onToggle={() => setExpandedIds(xor(expandedIds, [id]))}
+          isExpanded={isExpanded(id)}
+          onToggle={() => toggleCategory(id)}
         />
       }
       onPress={() =>

@@ -4,7 +4,6 @@ import { memo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Icon } from '../../../components/Icon';
-import { usePreferenceValue } from '../../../context/PreferencesContext';
 import type { CategoryNode } from '../../../core/categoryTree';
 import { COLLECTIONS, type Collection } from '../../../core/libraryQuery';
 import type { TagWithCount } from '../../../db/tags';
@@ -17,11 +16,12 @@ import {
   useCurrentScope,
   useCurrentTagFilter,
 } from '../libraryView';
-import { CategoryRow, EXPANDED_CATEGORIES_PREFERENCE } from './CategoryRow';
+import { CategoryRow } from './CategoryRow';
 import { CategoriesHeading, TagsHeading } from './DrawerHeadings';
 import { useDrawerNavigation } from './DrawerNavigation';
 import { DrawerRow } from './DrawerRow';
 import { TagRow } from './TagRow';
+import { useExpandedCategories } from './useExpandedCategories';
 
 type DrawerItem =
   | { type: 'collection'; key: Collection; isCurrent: boolean }
@@ -41,12 +41,10 @@ function renderItem({ item }: { item: DrawerItem }): ReactElement {
 export const DrawerList = memo((): ReactElement => {
   const tree = useCategoryTree();
   const tags = useTags() ?? [];
-  const expandedIds = usePreferenceValue(EXPANDED_CATEGORIES_PREFERENCE);
+  const { isExpanded } = useExpandedCategories();
   const current = useCurrentScope();
   const { tagIds } = useCurrentTagFilter();
-  const categories = listVisibleCategories(tree.roots, id =>
-    expandedIds.includes(id),
-  );
+  const categories = listVisibleCategories(tree.roots, isExpanded);
 
   const items: DrawerItem[] = [
     ...COLLECTIONS.map<DrawerItem>(key => ({

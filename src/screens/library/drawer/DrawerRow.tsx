@@ -6,6 +6,7 @@ import { RoundMenuButton } from '../../../components/RoundButton';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { formatCount, formatNumber } from '../../../core/formatCount';
 import type { MenuItem } from '../../../device/views';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/layout';
 
 interface DrawerRowProps {
@@ -30,6 +31,7 @@ export function DrawerRow({
   onPress,
 }: DrawerRowProps): ReactElement {
   const styles = useStyles();
+  const { hasLargeText } = useWindowLayout();
   return (
     <View style={[styles.row, isCurrent && styles.current]}>
       {leading}
@@ -41,16 +43,18 @@ export function DrawerRow({
         style={[styles.button, !menuItems && styles.withoutMenu]}
       >
         {icon ? <View style={styles.icon}>{icon}</View> : null}
-        <AppText
-          variant={isCurrent ? 'rowTitle' : 'body'}
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {name}
-        </AppText>
-        <AppText variant="secondary" color="mutedText" style={styles.count}>
-          {formatNumber(promptCount)}
-        </AppText>
+        <View style={[styles.labels, !hasLargeText && styles.inlineLabels]}>
+          <AppText
+            variant={isCurrent ? 'rowTitle' : 'body'}
+            numberOfLines={hasLargeText ? 2 : 1}
+            style={styles.name}
+          >
+            {name}
+          </AppText>
+          <AppText variant="secondary" color="mutedText">
+            {formatNumber(promptCount)}
+          </AppText>
+        </View>
       </HighlightPressable>
       {menuItems && (
         <RoundMenuButton
@@ -81,6 +85,12 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   withoutMenu: { paddingRight: 14 },
   icon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
-  name: { flex: 1, textAlign: 'left' },
-  count: { paddingLeft: SPACING.sm },
+  labels: { flex: 1, paddingVertical: SPACING.xs },
+  inlineLabels: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  name: { flexShrink: 1, textAlign: 'left' },
 }));

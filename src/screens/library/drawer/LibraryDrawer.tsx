@@ -3,7 +3,7 @@ import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
-import { AppText } from '../../../components/AppText';
+import { HeaderText } from '../../../components/HeaderText';
 import { RoundButton } from '../../../components/RoundButton';
 import { createStylesHook } from '../../../context/ThemeContext';
 import type { CategoryNode } from '../../../core/categoryTree';
@@ -89,9 +89,9 @@ export const LibraryDrawer = memo(
           },
         ]}
       >
-        <AppText variant="wordmark" style={styles.wordmark}>
+        <HeaderText variant="wordmark" style={styles.wordmark}>
           Cuefolio
-        </AppText>
+        </HeaderText>
         <DrawerNavigationContext value={drawerNavigation}>
           {(isVisible || isLaunchComplete) && <DrawerList />}
         </DrawerNavigationContext>

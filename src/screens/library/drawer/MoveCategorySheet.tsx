@@ -1,12 +1,10 @@
-import { union } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useLibraryDatabase } from '../../../context/LibraryContext';
 import type { Category } from '../../../core/records';
 import { moveCategory } from '../../../db/categories';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { usePreference } from '../../../hooks/usePreference';
 import { CategoryPickerSheet } from '../../organize/CategoryPickerSheet';
-import { EXPANDED_CATEGORIES_PREFERENCE } from './CategoryRow';
+import { useExpandedCategories } from './useExpandedCategories';
 
 /** Open while `category` is set. */
 export function MoveCategorySheet({
@@ -17,15 +15,13 @@ export function MoveCategorySheet({
   onClose(): void;
 }): ReactElement {
   const db = useLibraryDatabase();
-  const [expandedIds, setExpandedIds] = usePreference(
-    EXPANDED_CATEGORIES_PREFERENCE,
-  );
+  const { expandCategory } = useExpandedCategories();
   const move = useAsyncAction(async (parentId: string | null) => {
     if (category) {
       await moveCategory(db, category.id, parentId);
     }
     if (parentId) {
-      setExpandedIds(union(expandedIds, [parentId]));
+      expandCategory(parentId);
     }
   });
 
@@ -33,7 +29,7 @@ export function MoveCategorySheet({
     <CategoryPickerSheet
       isOpen={category !== null}
       onClose={onClose}
-      title={`Move ${category?.name}`}
+      title={`Move “${category?.name}”`}
       movedCategoryId={category?.id}
       currentId={category?.parentId}
       onSelect={move.run}

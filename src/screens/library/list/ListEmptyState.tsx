@@ -14,11 +14,14 @@ import {
   useCurrentScope,
 } from '../libraryView';
 import { useCreatePromptInView } from '../useCreatePromptInView';
-import { usePromptPages } from './usePromptPages';
 
-export function ListEmptyState(): ReactElement {
+interface ListEmptyStateProps {
+  /** The empty result belongs to the previous query, and the current one is still loading. */
+  isStale: boolean;
+}
+
+export function ListEmptyState({ isStale }: ListEmptyStateProps): ReactElement {
   const query = useCurrentQuery();
-  const { isPlaceholderData } = usePromptPages(query);
   const { name, collection } = useCurrentScope();
   const [, setScope] = usePreference(SCOPE_PREFERENCE);
   const [, setTagFilter] = usePreference(TAG_FILTER_PREFERENCE);
@@ -45,12 +48,13 @@ export function ListEmptyState(): ReactElement {
           canWiden ? undefined : 'Check the spelling, or try fewer words.'
         }
       >
-        {canWiden && <Button label="Search All" onPress={showAllPrompts} />}
+        {canWiden && (
+          <Button label="Search all prompts" onPress={showAllPrompts} />
+        )}
       </EmptyState>
     );
   }
-  // The empty result belongs to the previous view; this one is still loading.
-  if (isPlaceholderData) {
+  if (isStale) {
     return <SkeletonRows />;
   }
   if (hasTagFilter) {

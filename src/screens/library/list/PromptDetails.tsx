@@ -1,49 +1,40 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { TagBadge } from '../../../components/TagBadge';
 import type { Tag } from '../../../core/records';
-import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { SPACING } from '../../../theme/layout';
+import { countVisibleTags } from './countVisibleTags';
 
 interface PromptDetailsProps {
   categoryName?: string;
   tags: Tag[];
-  trailing: ReactNode;
+  timeText: string;
+  /** In points, at the default text size. */
+  width: number;
+  shouldWrap: boolean;
 }
 
-const MAX_VISIBLE_TAGS = 3;
-// Widths in characters: measuring each row's text would cost a second layout while scrolling.
-const LINE_WIDTH = 38;
-const NARROW_LINE_WIDTH = 26;
-const BADGE_PADDING_WIDTH = 3;
-
-/** The first tag is always displayed; later ones only if they fit without truncation. */
-function countVisibleTags(tags: Tag[], availableWidth: number): number {
-  let usedWidth = 0;
-  const fittingTags = tags.slice(0, MAX_VISIBLE_TAGS).filter((tag, index) => {
-    usedWidth += tag.name.length + BADGE_PADDING_WIDTH;
-    return index === 0 || usedWidth <= availableWidth;
-  });
-  return fittingTags.length;
-}
-
-/** A row's last line: its category, its first tags and the number of the others. */
+/** A row's last line: its category, its first tags, the number of the others and its time. */
 export function PromptDetails({
   categoryName,
   tags,
-  trailing,
+  timeText,
+  width,
+  shouldWrap,
 }: PromptDetailsProps): ReactElement {
-  const lineWidth = useWindowLayout().isNarrow ? NARROW_LINE_WIDTH : LINE_WIDTH;
-  const categoryWidth = categoryName
-    ? categoryName.length + BADGE_PADDING_WIDTH
-    : 0;
-  const visibleCount = countVisibleTags(tags, lineWidth - categoryWidth);
+  const hasCategory = categoryName !== undefined;
+  const visibleCount = countVisibleTags({
+    width,
+    categoryName,
+    tagNames: tags.map(tag => tag.name),
+    timeText,
+  });
 
   return (
-    <View style={styles.line}>
-      {categoryName !== undefined && (
+    <View style={[styles.line, shouldWrap && styles.wrapping]}>
+      {hasCategory && (
         <>
           <Icon name="folder-outline" size={13} color="mutedText" />
           <AppText
@@ -58,15 +49,27 @@ export function PromptDetails({
       )}
       {tags.slice(0, visibleCount).map((tag, index) => (
         // Keyed by position, so that a recycled row reuses its badges.
-        <TagBadge key={index} tag={tag} />
+        <TagBadge
+          key={index}
+          tag={tag}
+          style={hasCategory && styles.badgeBesideCategory}
+        />
       ))}
       {tags.length > visibleCount && (
         <AppText variant="caption" color="mutedText" style={styles.remainder}>
           +{tags.length - visibleCount}
         </AppText>
       )}
-      {trailing}
+      <UpdatedTime text={timeText} />
     </View>
+  );
+}
+
+export function UpdatedTime({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="caption" color="mutedText" style={styles.time}>
+      {text}
+    </AppText>
   );
 }
 
@@ -78,6 +81,10 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     marginTop: SPACING.xs,
   },
-  category: { flexShrink: 1, marginRight: SPACING.xs },
+  wrapping: { flexWrap: 'wrap' },
+  category: { flexShrink: 1, maxWidth: '85%', marginRight: SPACING.xs },
+  // Otherwise a long category name would shrink the badge to one letter.
+  badgeBesideCategory: { flexShrink: 0, maxWidth: '40%' },
   remainder: { flexShrink: 0 },
+  time: { flexShrink: 0, marginLeft: 'auto', paddingLeft: SPACING.xs },
 });

@@ -10,10 +10,12 @@ import {
   type Ref,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { useActivePromptId } from '../../../context/EditorContext';
 import { useSettingValue } from '../../../context/PreferencesContext';
+import { UserFacingError } from '../../../core/UserFacingError';
 import type { PromptListItem } from '../../../db/promptList';
 import { useCategoryTree } from '../../../hooks/useCategoryTree';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
@@ -29,7 +31,8 @@ export function PromptList(): ReactElement {
   const query = useCurrentQuery();
   const actions = useRowActions(query);
   const listRef = useRef<FlashListRef<PromptListItem>>(null);
-  const { data, error, refetch, fetchNextPage } = usePromptPages(query);
+  const { data, error, isPlaceholderData, refetch, fetchNextPage } =
+    usePromptPages(query);
   const prompts = useMemo(
     () => data?.pages.flatMap(page => page.items),
     [data],
@@ -50,6 +53,10 @@ export function PromptList(): ReactElement {
     }
   }, [fetchNextPage, pageCount]);
 
+  // A refused search, such as one that is too long, would fail again on Retry.
+  if (error instanceof UserFacingError && query.search !== '') {
+    return <EmptyState icon="search-outline" message={error.message} />;
+  }
   if (error) {
     return <ErrorState error={error} onRetry={refetch} />;
   }
@@ -57,7 +64,7 @@ export function PromptList(): ReactElement {
     return <SkeletonRows />;
   }
   if (prompts.length === 0) {
-    return <ListEmptyState />;
+    return <ListEmptyState isStale={isPlaceholderData} />;
   }
   return (
     <PromptRows

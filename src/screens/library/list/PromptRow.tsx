@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { Checkbox } from '../../../components/Checkbox';
+import { Checkbox, CHECKBOX_SIZE } from '../../../components/Checkbox';
 import { HighlightPressable } from '../../../components/HighlightPressable';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { getDisplayTitle } from '../../../core/promptSummary';
@@ -17,10 +17,16 @@ import { RowButtons } from './RowButtons';
 import { SwipeActions } from './SwipeActions';
 import type { RowActions } from './useRowActions';
 
-interface PromptRowProps extends Omit<PromptSummaryProps, 'hasButtons'> {
+interface PromptRowProps extends Omit<
+  PromptSummaryProps,
+  'hasButtons' | 'reservedWidth'
+> {
   isOpenInEditor: boolean;
   actions: RowActions;
 }
+
+const ROW_INSET = 18;
+const CHECKBOX_GAP = 14;
 
 /** Compared by value, because each refetch builds new objects for unchanged prompts. */
 export const PromptRow = memo(
@@ -64,7 +70,13 @@ export const PromptRow = memo(
             ]}
           >
             {isSelecting && <Checkbox checked={isSelected} isRound />}
-            <PromptSummary {...summaryProps} hasButtons={!isSelecting} />
+            <PromptSummary
+              {...summaryProps}
+              hasButtons={!isSelecting}
+              reservedWidth={
+                2 * ROW_INSET + (isSelecting ? CHECKBOX_SIZE + CHECKBOX_GAP : 0)
+              }
+            />
           </HighlightPressable>
           {/* Beside the row's button, not inside it: a screen reader cannot reach nested buttons. */}
           {!isSelecting && (
@@ -85,13 +97,11 @@ export const PromptRow = memo(
   isEqual,
 );
 
-const ROW_INSET = 18;
-
 const useStyles = createStylesHook(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 14,
+    gap: CHECKBOX_GAP,
     paddingHorizontal: ROW_INSET,
     paddingVertical: SPACING.md,
   },

@@ -10,8 +10,9 @@ import { TRASH_RETENTION_DAYS } from '../../../core/limits';
 import { getDisplayTitle } from '../../../core/promptSummary';
 import type { PromptListItem } from '../../../db/promptList';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/layout';
+import { useListLayout } from '../useListLayout';
 import { MatchHighlights } from './MatchHighlights';
-import { PromptDetails } from './PromptDetails';
+import { PromptDetails, UpdatedTime } from './PromptDetails';
 
 export interface PromptSummaryProps {
   prompt: PromptListItem;
@@ -19,6 +20,8 @@ export interface PromptSummaryProps {
   categoryName?: string;
   isCompact: boolean;
   hasButtons: boolean;
+  /** How much of the list's width the row uses for padding and its checkbox. */
+  reservedWidth: number;
   now: number;
 }
 
@@ -51,27 +54,23 @@ export const PromptSummary = memo(
     categoryName,
     isCompact,
     hasButtons,
+    reservedWidth,
     now,
   }: PromptSummaryProps): ReactElement => {
     const buttonClearance = hasButtons && styles.buttonClearance;
     const isDetailed = !isCompact && prompt.deletedAt === null;
-    const isOrganized = categoryName !== undefined || prompt.tags.length > 0;
-    const updatedTime = (
-      <AppText
-        variant="caption"
-        color="mutedText"
-        style={[styles.fixed, styles.time]}
-      >
-        {formatRelativeTime(prompt.updatedAt)}
-      </AppText>
-    );
+    const { effectiveWidth, hasLargeText } = useListLayout();
+    const hasDetailsLine =
+      categoryName !== undefined || prompt.tags.length > 0 || hasLargeText;
+    const lineCount = hasLargeText ? 2 : 1;
+    const timeText = formatRelativeTime(prompt.updatedAt);
 
     return (
       <View style={styles.summary}>
         <View style={[styles.line, buttonClearance]}>
           <AppText
             variant="rowTitle"
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.shrinkable}
           >
             <MatchHighlights
@@ -84,6 +83,7 @@ export const PromptSummary = memo(
               role="img"
               aria-label="Template"
               variant="label"
+              maxFontSizeMultiplier={1}
               color="mutedText"
               style={styles.fixed}
             >
@@ -105,7 +105,7 @@ export const PromptSummary = memo(
           <AppText
             variant="secondary"
             color="mutedText"
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.shrinkable}
           >
             {prompt.preview.text ? (
@@ -114,18 +114,20 @@ export const PromptSummary = memo(
               'No text'
             )}
           </AppText>
-          {isDetailed && !isOrganized && updatedTime}
+          {isDetailed && !hasDetailsLine && <UpdatedTime text={timeText} />}
         </View>
         {prompt.deletedAt !== null && (
           <AppText variant="caption" color="mutedText" style={styles.deletion}>
             {describeDeletion(prompt.deletedAt, now)}
           </AppText>
         )}
-        {isDetailed && isOrganized && (
+        {isDetailed && hasDetailsLine && (
           <PromptDetails
             categoryName={categoryName}
             tags={prompt.tags}
-            trailing={updatedTime}
+            timeText={timeText}
+            width={effectiveWidth - reservedWidth}
+            shouldWrap={hasLargeText}
           />
         )}
       </View>
@@ -140,5 +142,4 @@ const styles = StyleSheet.create({
   deletion: { marginTop: SPACING.xs },
   shrinkable: { flexShrink: 1 },
   fixed: { flexShrink: 0 },
-  time: { marginLeft: 'auto', paddingLeft: SPACING.xs },
 });

@@ -11,9 +11,8 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { Icon, type IconName } from '../../../components/Icon';
 import { createStylesHook } from '../../../context/ThemeContext';
-import { SPACING } from '../../../theme/layout';
 
 interface SwipeActionsProps {
   isEnabled: boolean;
@@ -72,16 +71,14 @@ export function SwipeActions({
       {isSwiping && (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.panels]}>
           <View style={[styles.panel, styles.favoritePanel]}>
-            <Icon name={isFavorite ? 'star-outline' : 'star'} color="accent" />
-            <AppText variant="label" color="accent">
-              {isFavorite ? 'Unfavorite' : 'Favorite'}
-            </AppText>
+            <ActionLabel
+              label={isFavorite ? 'Unfavorite' : 'Favorite'}
+              icon={isFavorite ? 'star-outline' : 'star'}
+              color="accent"
+            />
           </View>
           <View style={[styles.panel, styles.deletePanel]}>
-            <AppText variant="label" color="danger">
-              Delete
-            </AppText>
-            <Icon name="trash-outline" color="danger" />
+            <ActionLabel label="Delete" icon="trash-outline" color="danger" />
           </View>
         </View>
       )}
@@ -96,19 +93,36 @@ export function SwipeActions({
   );
 }
 
+interface ActionLabelProps {
+  label: string;
+  icon: IconName;
+  color: 'accent' | 'danger';
+}
+
+function ActionLabel({ label, icon, color }: ActionLabelProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.label}>
+      <Icon name={icon} color={color} />
+      <AppText variant="captionStrong" color={color}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
 const useStyles = createStylesHook(({ colors }) => ({
   content: { backgroundColor: colors.canvas },
   panels: { flexDirection: 'row' },
-  panel: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+  panel: { flex: 1, justifyContent: 'center' },
+  favoritePanel: {
+    alignItems: 'flex-start',
+    backgroundColor: colors.accentTint,
   },
-  favoritePanel: { backgroundColor: colors.accentTint },
   deletePanel: {
-    justifyContent: 'flex-end',
+    alignItems: 'flex-end',
     backgroundColor: colors.dangerSurface,
   },
+  // Fully uncovered at the distance where releasing performs the action.
+  label: { minWidth: COMMIT_DISTANCE, alignItems: 'center', gap: 2 },
 }));

@@ -10,12 +10,12 @@ import { setPromptsFavorite } from '../../../db/bulkActions';
 import { listPromptIds, type PromptListItem } from '../../../db/promptList';
 import { useCopyPrompt } from '../../../hooks/useCopyPrompt';
 import { useLibraryStore } from '../libraryState';
+import { useCurrentScope } from '../libraryView';
 import { usePromptActions, type PromptActions } from '../usePromptActions';
 
 export interface RowActions extends PromptActions {
   handlePress(promptId: string): void;
   handleLongPress(promptId: string): void;
-  /** Shows no toast: the star itself is the feedback, and tapping it again is the undo. */
   toggleFavorite(prompt: PromptListItem): void;
   copyPrompt(promptId: string): void;
   /** For an action that removes its row: the second tap would act on the row that takes its position. */
@@ -28,6 +28,7 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
 export function useRowActions(query: LibraryQuery): RowActions {
   const db = useLibraryDatabase();
   const libraryStore = useLibraryStore();
+  const { collection } = useCurrentScope();
   const promptActions = usePromptActions();
   const openPrompt = useOpenPrompt();
   const copyPrompt = useCopyPrompt();
@@ -62,14 +63,20 @@ export function useRowActions(query: LibraryQuery): RowActions {
     haptics.playFeedback('selection');
     selectRangeTo(promptId).catch(showError);
   });
-  const toggleFavorite = useLatestCallback((prompt: PromptListItem) => {
-    setPromptsFavorite(db, [prompt.id], !prompt.isFavorite).catch(showError);
-  });
   const ignoreDoubleTap = useThrottledCallback(
     (action: () => void) => action(),
     DOUBLE_TAP_INTERVAL_MS,
     { trailing: false },
   );
+  const toggleFavorite = useLatestCallback((prompt: PromptListItem) => {
+    if (collection === 'favorites') {
+      // The row leaves this view, so the toast offers Undo.
+      ignoreDoubleTap(() => promptActions.setFavorite([prompt.id], false));
+    } else {
+      // No toast: the star itself is the feedback, and tapping it again is the undo.
+      setPromptsFavorite(db, [prompt.id], !prompt.isFavorite).catch(showError);
+    }
+  });
 
   return useMemo(
     () => ({

@@ -1,18 +1,20 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { HeaderText } from '../../../components/HeaderText';
+import type { IconName } from '../../../components/Icon';
+import { RoundButton } from '../../../components/RoundButton';
 import { HeaderRow } from '../../../components/ScreenHeader';
 import { useLibraryDatabase } from '../../../context/LibraryContext';
 import { formatNumber } from '../../../core/formatCount';
 import { listPromptIds } from '../../../db/promptList';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useLibraryQuery } from '../../../hooks/useLibraryQuery';
-import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { useLibraryState, useLibraryStore } from '../libraryState';
 import { useCurrentQuery } from '../libraryView';
 import { LIST_TOPICS } from '../list/usePromptPages';
+import { useListLayout } from '../useListLayout';
 import { countOutOfView } from './countOutOfView';
 
 export function SelectionHeader(): ReactElement {
@@ -37,42 +39,57 @@ export function SelectionHeader(): ReactElement {
 
   return (
     <HeaderRow>
-      <Button
-        label="Cancel"
-        variant="floating"
-        size="small"
-        onPress={endSelection}
-      />
+      <HeaderButton label="Cancel" icon="close" onPress={endSelection} />
       <View style={styles.titles}>
         <SelectedCount />
         {outOfViewCount > 0 && (
-          <AppText variant="caption" color="mutedText" style={styles.centered}>
+          <HeaderText
+            variant="caption"
+            color="mutedText"
+            style={styles.centered}
+          >
             {formatNumber(outOfViewCount)} out of view
-          </AppText>
+          </HeaderText>
         )}
       </View>
-      <Button
+      <HeaderButton
         label="Select all"
-        variant="floating"
-        size="small"
+        icon="checkmark-done"
         onPress={selectAll.run}
       />
     </HeaderRow>
   );
 }
 
+interface HeaderButtonProps {
+  label: string;
+  /** Replaces the label where two labels would leave no room for the count. */
+  icon: IconName;
+  onPress(): void;
+}
+
+function HeaderButton({
+  icon,
+  ...buttonProps
+}: HeaderButtonProps): ReactElement {
+  return useListLayout().isNarrow ? (
+    <RoundButton {...buttonProps} icon={icon} />
+  ) : (
+    <Button {...buttonProps} variant="floating" size="small" />
+  );
+}
+
 function SelectedCount(): ReactElement {
   const selectedCount = useLibraryState(state => state.selectedIds.size);
-  const { isNarrow } = useWindowLayout();
   return (
-    <AppText
+    <HeaderText
       role="heading"
       aria-live="polite"
-      variant={isNarrow ? 'label' : 'title'}
+      variant="title"
       style={styles.centered}
     >
       {formatNumber(selectedCount)} selected
-    </AppText>
+    </HeaderText>
   );
 }
 
