@@ -17,6 +17,8 @@ export interface HighlightedText {
 export const PASSAGE_PREFIX_LENGTH = 20;
 export const PASSAGE_LENGTH = 160;
 
+const HEADING_MARK_PATTERN = /^#{1,6} /gm;
+
 /** Returns the folded text, and a function that maps a range in it back to `text`. */
 function foldWithOffsets(text: string): {
   foldedText: string;
@@ -96,7 +98,14 @@ export function buildPassage(
     // Drops the partial word, or half surrogate pair, at the cut.
     prefix = `…${prefix.replace(/^(\S*\s+|[\udc00-\udfff])/, '')}`;
   }
-  const text = truncateText(prefix + excerpt.slice(match.start), PASSAGE_LENGTH)
+  const passage = truncateText(
+    prefix + excerpt.slice(match.start),
+    PASSAGE_LENGTH,
+  );
+  const isMarkSearched = terms.some(term => term.includes('#'));
+  const text = (
+    isMarkSearched ? passage : passage.replace(HEADING_MARK_PATTERN, '')
+  )
     .replace(/\s*\n\s*/g, ' ')
     .trim();
   return { text, highlights: findHighlights(text, terms) };

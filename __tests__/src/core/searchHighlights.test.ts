@@ -32,3 +32,15 @@ test('a passage never splits a surrogate pair', () => {
   );
   expect(text).toMatch(/^…😀+xab😀+$/u);
 });
+
+test.each([
+  ['role', 'Role Use C# here.'],
+  ['## role', '## Role Use C# here.'],
+])(
+  'a passage for %p has heading marks only if they match',
+  (term, expected) => {
+    expect(buildPassage('## Role\nUse C# here.', [term], true).text).toBe(
+      expected,
+    );
+  },
+);
