@@ -1,6 +1,7 @@
 // Token and grapheme counts, computed in short time slices so that typing stays responsive.
 import { delay } from 'es-toolkit';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { findLastGraphemeBoundary } from './textBlocks';
 import { loadTokenCounter } from './tokenizer';
 
 export interface TextCounts {
@@ -9,7 +10,9 @@ export interface TextCounts {
   characterCount: number;
 }
 
-const MIN_CHUNK_LENGTH = 2_000;
+const MIN_CHUNK_LENGTH = 500;
+/** A multiple of the token lengths of digits (3) and of repeated characters (up to 128). */
+const MAX_CHUNK_LENGTH = 1_536;
 const TIME_SLICE_MS = 6;
 
 // No token and no grapheme continues past a match: a line break before a non-blank line, or a
@@ -18,18 +21,30 @@ const TIME_SLICE_MS = 6;
 const CHUNK_END_PATTERN =
   /\n(?=[ \t]*[^\s\u0085])|(?![\u0d4e\u{10000}-\u{10ffff}])\p{L}(?=[ -@，。、])/gu;
 
-/** Yields chunks whose token and grapheme counts add up to those of `text`. */
+function findChunkLength(candidate: string, minLength: number): number {
+  CHUNK_END_PATTERN.lastIndex = minLength - 1;
+  if (CHUNK_END_PATTERN.test(candidate)) {
+    return CHUNK_END_PATTERN.lastIndex;
+  }
+  return candidate.length <= MAX_CHUNK_LENGTH
+    ? candidate.length
+    : findLastGraphemeBoundary(candidate);
+}
+
+/**
+ * Yields chunks whose token and grapheme counts add up to those of `text`. The exception is a
+ * run that reaches MAX_CHUNK_LENGTH without a token boundary: each cut in it can add a token.
+ */
 export function* splitIntoCountableChunks(
   text: string,
   minLength: number,
 ): Generator<string> {
-  const pattern = new RegExp(CHUNK_END_PATTERN);
   let start = 0;
   while (start < text.length) {
-    pattern.lastIndex = start + minLength - 1;
-    const end = pattern.test(text) ? pattern.lastIndex : text.length;
-    yield text.slice(start, end);
-    start = end;
+    const candidate = text.slice(start, start + MAX_CHUNK_LENGTH + 1);
+    const chunk = candidate.slice(0, findChunkLength(candidate, minLength));
+    yield chunk;
+    start += chunk.length;
   }
 }
 

@@ -4,6 +4,12 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 export const MAX_BLOCK_LENGTH = 800;
 
+/** Where to cut `candidate`, whose last grapheme may continue past its end. Never returns 0. */
+export function findLastGraphemeBoundary(candidate: string): number {
+  const completeGraphemes = [...splitGraphemes(candidate)].slice(0, -1);
+  return completeGraphemes.join('').length || candidate.length;
+}
+
 function findBlockEnd(candidate: string): number {
   for (const separator of ['\n', ' ']) {
     const index = candidate.lastIndexOf(separator);
@@ -11,9 +17,7 @@ function findBlockEnd(candidate: string): number {
       return index + 1;
     }
   }
-  // The last grapheme may continue in the next block.
-  const completeGraphemes = [...splitGraphemes(candidate)].slice(0, -1);
-  return completeGraphemes.join('').length || candidate.length;
+  return findLastGraphemeBoundary(candidate);
 }
 
 /**

@@ -63,6 +63,30 @@ test.each([
   expect(Math.max(...chunks.map(chunk => chunk.length))).toBeLessThan(120);
 });
 
+describe.each([
+  ['letters', 'a'],
+  ['digits', '1234567'],
+  ['Chinese', '请翻译下面的文章'],
+  ['emoji sequences', '👩‍💻🇩🇪'],
+])('an unbroken run of %s', (_name, unit) => {
+  const text = unit.repeat(12_000 / unit.length);
+
+  test('is divided into bounded chunks', () => {
+    const chunks = [...splitIntoCountableChunks(text, 100)];
+    expect(Math.max(...chunks.map(chunk => chunk.length))).toBeLessThan(2_000);
+  });
+
+  test('has an exact character count', async () => {
+    expect((await countText(text)).characterCount).toBe(countGraphemes(text));
+  });
+
+  test('has a token count that is at least 99.3% accurate', async () => {
+    const expected = (await loadTokenCounter())(text);
+    const { tokenCount } = await countText(text);
+    expect(Math.abs(tokenCount - expected) / expected).toBeLessThan(0.007);
+  });
+});
+
 test('other tasks run while a long text is counted', async () => {
   await loadTokenCounter();
   advanceClockOnEveryRead();
