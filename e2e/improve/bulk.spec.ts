@@ -98,6 +98,7 @@ test('Stop ends the run, and its finished suggestions outlast the sheet', async 
   await expect(getSheet(page)).toContainText('1 of 4 done');
   await getButton(page, 'Stop').click();
   await expect(getButton(page, 'Prompt 4, Not sent')).toBeVisible();
+  await expect(getButton(page, 'Resume')).toBeVisible();
 
   await closeImproveSheet(page);
   await selectMenuItem(page, 'More', 'Improve');

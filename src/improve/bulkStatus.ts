@@ -8,7 +8,11 @@ import {
   getAcceptError,
   PROMPT_CHANGED_MESSAGE,
 } from './reviewMessages';
-import { getSelectedAttempt, type SessionState } from './sessionState';
+import {
+  getImproveError,
+  getSelectedAttempt,
+  type SessionState,
+} from './sessionState';
 
 export interface BulkStatus {
   kind:
@@ -16,6 +20,7 @@ export interface BulkStatus {
     | 'unsendable'
     | 'queued'
     | 'running'
+    | 'stopped'
     | 'failed'
     | 'unchanged'
     | 'ready'
@@ -66,7 +71,10 @@ export function getBulkStatus(
     };
   }
   if (notice?.kind === 'failure') {
-    return { kind: 'failed', message: getUserMessage(notice.error) };
+    return {
+      kind: getImproveError(state)?.code === 'cancelled' ? 'stopped' : 'failed',
+      message: getUserMessage(notice.error),
+    };
   }
   return notice
     ? { kind: 'unchanged', message: 'No changes suggested' }
@@ -82,7 +90,7 @@ export function isReviewable({ kind }: BulkStatus): boolean {
 }
 
 export function needsRequest({ kind }: BulkStatus): boolean {
-  return kind === 'unsent' || kind === 'failed';
+  return kind === 'unsent' || kind === 'stopped' || kind === 'failed';
 }
 
 function formatGroups(groups: Record<string, readonly BulkStatus[]>): string {
@@ -113,6 +121,7 @@ export function formatBulkProgress(statuses: readonly BulkStatus[]): string {
       'to review': statuses.filter(isReviewable),
       accepted: statuses.filter(({ kind }) => kind === 'accepted'),
       failed: statuses.filter(({ kind }) => kind === 'failed'),
+      stopped: statuses.filter(({ kind }) => kind === 'stopped'),
       'not sent': statuses.filter(({ kind }) => kind === 'unsent'),
     }) || 'Nothing to review'
   );

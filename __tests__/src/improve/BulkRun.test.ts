@@ -77,7 +77,7 @@ describe('while running', () => {
       true,
       true,
     ]);
-    expect(getStatusKinds()).toEqual(['failed', 'failed', 'unsent']);
+    expect(getStatusKinds()).toEqual(['stopped', 'stopped', 'unsent']);
   });
 
   test('a retry sends only the failed prompts', async () => {

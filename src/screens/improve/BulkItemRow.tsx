@@ -19,6 +19,7 @@ const STATUS_APPEARANCES: Record<
   unsendable: { icon: 'ban-outline', color: 'mutedText' },
   queued: { icon: 'time-outline', color: 'mutedText' },
   running: { icon: null, color: 'mutedText' },
+  stopped: { icon: 'stop-circle-outline', color: 'mutedText' },
   failed: { icon: 'alert-circle-outline', color: 'danger' },
   unchanged: { icon: 'remove-circle-outline', color: 'mutedText' },
   ready: { icon: 'sparkles-outline', color: 'accent' },
@@ -38,7 +39,8 @@ export function BulkItemRow({ item, onPress }: BulkItemRowProps): ReactElement {
   const { icon, color } = STATUS_APPEARANCES[item.kind];
   const title = getDisplayTitle(item.title);
   const canOpen =
-    isReviewable(item) || item.kind === 'failed' || item.kind === 'unchanged';
+    isReviewable(item) ||
+    ['stopped', 'failed', 'unchanged'].includes(item.kind);
 
   return (
     <HighlightPressable

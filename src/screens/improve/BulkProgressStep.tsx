@@ -43,6 +43,7 @@ export function BulkProgressStep({
   const remainingCount = items.filter(isInProgress).length;
   const isRunning = remainingCount > 0;
   const canAccept = items.some(item => item.kind === 'ready');
+  const hasFailure = items.some(item => item.kind === 'failed');
   const canRetry = !isRunning && items.some(needsRequest);
 
   return (
@@ -72,7 +73,7 @@ export function BulkProgressStep({
           )}
           {canRetry && (
             <Button
-              label="Retry failed"
+              label={hasFailure ? 'Retry failed' : 'Resume'}
               icon="refresh"
               variant="muted"
               onPress={onRetry}
