@@ -19,7 +19,7 @@ import { useLibraryDatabase } from './LibraryContext';
 import { usePreferenceStore } from './PreferencesContext';
 import { useToast } from './ToastContext';
 
-export type EditorSheetName = 'find' | 'improve' | 'category' | 'tags';
+type EditorSheetName = 'find' | 'improve' | 'category' | 'tags';
 
 interface Editor {
   session: EditorSession;

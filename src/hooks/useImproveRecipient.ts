@@ -8,7 +8,7 @@ import {
 import { useBuiltinInfo } from './useBuiltinInfo';
 import { usePreference } from './usePreference';
 
-export interface ImproveRecipient {
+interface ImproveRecipient {
   /** One sentence that names who receives the text. */
   notice: string;
   needsConsent: boolean;

@@ -9,8 +9,6 @@ import type { ImproveAttempt } from '../db/improveAttempts';
 import type { Passage } from '../text/passages';
 
 export const PROMPT_CHANGED_MESSAGE = 'This prompt changed since it was sent';
-export const PROMPT_DELETED_MESSAGE =
-  'This prompt was deleted. You can still save the suggestion as a new prompt.';
 
 const MAX_LISTED_NAMES = 8;
 

@@ -25,7 +25,7 @@ export interface SessionRequest {
   baseAttempt?: ImproveAttempt;
 }
 
-export type SessionNotice =
+type SessionNotice =
   | { kind: 'failure'; error: unknown }
   | { kind: 'unchanged' }
   | { kind: 'promptChanged' };

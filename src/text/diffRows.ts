@@ -2,14 +2,14 @@
 import type { DiffSegment } from './diffSegment';
 import { splitIntoBlocks } from './textBlocks';
 
-export interface Fold {
+interface Fold {
   kind: 'fold';
   /** Index of the first hidden line in the diff. */
   startIndex: number;
   lineCount: number;
 }
 
-export type DiffRow = DiffSegment | Fold;
+type DiffRow = DiffSegment | Fold;
 
 const CONTEXT_LINE_COUNT = 3;
 const MIN_FOLDED_LINE_COUNT = 8;

@@ -2,7 +2,7 @@
 import { diffArrays } from 'diff';
 
 /** A run of matching items, or everything that was replaced between two such runs. */
-export interface Hunk<Item> {
+interface Hunk<Item> {
   isMatch: boolean;
   before: Item[];
   after: Item[];

@@ -1,6 +1,6 @@
 // Approximate markdown highlighting for read-only text. Every character stays visible.
 
-export interface MarkdownSpan {
+interface MarkdownSpan {
   kind: 'plain' | 'marker' | 'bold' | 'italic' | 'code';
   text: string;
 }
