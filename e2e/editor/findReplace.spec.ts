@@ -6,6 +6,7 @@ import {
   getBody,
   selectPromptMenuItem,
 } from '../support/editor';
+import { expectAbove } from '../support/geometry';
 import { expect, test } from '../support/test';
 
 async function findInNewPrompt(page, body, query) {
@@ -76,6 +77,20 @@ test('Replace all is one undo step', async ({ page }) => {
   await expectBody(page, 'a\na\na');
 });
 
+test('Replace all reports its count in a toast above the sheet', async ({
+  page,
+}) => {
+  await findInNewPrompt(page, 'a a', 'a');
+  await getButton(page, 'Replace all').click();
+  await expectAbove(page.getByText('Replaced 2 occurrences'), getSheet(page));
+});
+
+test('Replace is disabled without a match', async ({ page }) => {
+  await findInNewPrompt(page, 'a', 'b');
+  await expect(getButton(page, 'Replace')).toBeDisabled();
+  await expect(getButton(page, 'Replace all')).toBeDisabled();
+});
+
 test('the current match stays visible above the sheet', async ({ page }) => {
   await findInNewPrompt(
     page,
@@ -88,9 +103,7 @@ test('the current match stays visible above the sheet', async ({ page }) => {
   await expectPosition(page, '2 of 2');
 
   await expect(currentMatch).toBeInViewport({ ratio: 1 });
-  const matchBox = await currentMatch.boundingBox();
-  const sheetBox = await getSheet(page).boundingBox();
-  expect(matchBox.y + matchBox.height).toBeLessThan(sheetBox.y);
+  await expectAbove(currentMatch, getSheet(page));
 });
 
 test('closing the sheet removes the highlights and selects the current match', async ({

@@ -87,6 +87,14 @@ test('values are kept after Back, until they are cleared', async ({ page }) => {
   await expect(getTextbox(page, 'name')).toHaveValue('');
 });
 
+test('Undo brings back the cleared values', async ({ page }) => {
+  await openTemplate(page, 'Hi {{name}}');
+  await getTextbox(page, 'name').fill('Ada');
+  await getButton(page, 'Clear values').click();
+  await getButton(page.getByRole('status'), 'Undo').click();
+  await expect(getTextbox(page, 'name')).toHaveValue('Ada');
+});
+
 test('a long template is copied whole, although its preview is paged', async ({
   page,
 }) => {

@@ -33,6 +33,29 @@ test('a new prompt starts in the title, and Enter moves to the body', async ({
   await expect(getBody(page)).toBeFocused();
 });
 
+test('a long title wraps, so that all of it is visible', async ({ page }) => {
+  await getTitle(page).fill(
+    'Rewrite a reply to a complaint in a calm and friendly tone',
+  );
+  const isClipped = await getTitle(page).evaluate(
+    input =>
+      input.scrollWidth > input.clientWidth ||
+      input.scrollHeight > input.clientHeight,
+  );
+  expect(isClipped).toBe(false);
+});
+
+test('a line break pasted into the title becomes a space', async ({ page }) => {
+  await getTitle(page).fill('One\nTwo');
+  await expect(getTitle(page)).toHaveValue('One Two');
+});
+
+test('a toolbar that overflows displays part of its next button', async ({
+  page,
+}) => {
+  await expect(getButton(page, 'Redo')).toBeInViewport({ ratio: 0.5 });
+});
+
 test('each toolbar button toggles its format and leaves the focus in the body', async ({
   page,
 }) => {

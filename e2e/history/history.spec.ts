@@ -80,3 +80,11 @@ test('a long diff opens at its change, and is virtualized when expanded', async 
   await expect(page.getByLabel('Line 0', { exact: true })).toBeInViewport();
   expect(await getDiffLines(page).count()).toBeLessThan(100);
 });
+
+test('a long unbroken line wraps in the diff', async ({ page }) => {
+  const line = 'x'.repeat(150);
+  await createPrompt(page, { body: line });
+  await openHistory(page);
+  await getVersionRows(page).click();
+  await expect(getSheet(page).getByText(line)).toBeInViewport({ ratio: 1 });
+});

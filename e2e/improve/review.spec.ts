@@ -18,6 +18,7 @@ import {
   leaveEditor,
   saveBody,
 } from '../support/editor';
+import { expectAbove } from '../support/geometry';
 import {
   acceptSuggestion,
   closeImproveSheet,
@@ -200,6 +201,19 @@ test('Undo reverts the text and the AI Improved flag', async ({ page }) => {
 test('Copy puts the suggestion on the clipboard', async ({ page }) => {
   await selectMenuItem(page, 'Suggestion menu', 'Copy');
   await expect.poll(() => readClipboard(page)).toBe(SUGGESTION);
+});
+
+test('a toast does not cover Refine', async ({ page }) => {
+  await selectMenuItem(page, 'Suggestion menu', 'Copy');
+  await expectAbove(page.getByRole('status'), getTextbox(page, 'Refine'));
+});
+
+test('a long variable name in the warning leaves Fix visible', async ({
+  page,
+}) => {
+  await getOption(page, 'Edit').click();
+  await getTextbox(page, 'Suggestion').fill(`{{${'x'.repeat(100)}}}`);
+  await expect(getButton(page, 'Fix')).toBeInViewport({ ratio: 1 });
 });
 
 test('Save as new prompt leaves the original unchanged', async ({ page }) => {

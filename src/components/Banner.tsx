@@ -55,7 +55,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingLeft: 14,
     borderRadius: RADIUS.card,
   },
-  message: { flex: 1, paddingHorizontal: SPACING.sm, paddingVertical: 10 },
+  message: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 10,
+  },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '45%',

@@ -16,6 +16,7 @@ interface ChipProps {
   /** `radio` and `checkbox` chips announce `isSelected`. */
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  isDisabled?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   isLabelHidden?: boolean;
@@ -28,6 +29,7 @@ export function Chip({
   accessibleName = label,
   role = 'button',
   isSelected = false,
+  isDisabled = false,
   icon,
   trailingIcon,
   isLabelHidden = false,
@@ -43,6 +45,7 @@ export function Chip({
       role={role}
       aria-label={accessibleName}
       aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={isDisabled}
       onPress={onPress}
       style={styles.touchArea}
     >
@@ -86,6 +89,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: 260,
+    paddingVertical: SPACING.xs,
     justifyContent: 'center',
   },
   chip: {

@@ -24,6 +24,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { MAX_CONTENT_WIDTH, RADIUS, SHADOWS, SPACING } from '../theme/layout';
 import { useModalRegistration } from './ModalBackground';
 import { SheetContext } from './SheetContext';
+import { FloatingToastOutlet } from './ToastOutlet';
 
 export interface SheetVisibilityProps {
   isOpen: boolean;
@@ -34,7 +35,9 @@ export interface SheetVisibilityProps {
 interface SheetProps extends SheetVisibilityProps {
   /** A number is the height in points above the bottom inset, at the default text size. */
   height?: 'medium' | 'tall' | number;
-  /** A non-modal sheet has no backdrop, so the screen behind it stays usable. */
+  /** The part of a numeric `height` that grows with the text size. Defaults to all of it. */
+  textHeight?: number;
+  /** A non-modal sheet has no backdrop: the screen behind it stays usable, and keeps the toast. */
   isModal?: boolean;
   /** The sheet spans from here to the right edge, instead of being centered. */
   leftOffset?: number;
@@ -47,6 +50,16 @@ interface SheetProps extends SheetVisibilityProps {
 
 const NAMED_HEIGHTS = { medium: '72%', tall: '100%' };
 const ANIMATION_CONFIG = { duration: 220 };
+/** In a shorter window, such as a phone in landscape, a medium sheet is tall. */
+const MIN_HEIGHT_FOR_MEDIUM_SHEET = 500;
+const MIN_HEIGHT_FOR_FLOATING_TOAST = 100;
+
+export function scaleSheetHeight(
+  { height, textHeight = height }: { height: number; textHeight?: number },
+  fontScale: number,
+): number {
+  return height + textHeight * Math.max(fontScale - 1, 0);
+}
 
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen, onClose, isModal = true } = props;
@@ -87,6 +100,7 @@ function SheetPanel({
   isOpen,
   onClose,
   height = 'medium',
+  textHeight,
   isModal = true,
   leftOffset,
   children,
@@ -99,10 +113,18 @@ function SheetPanel({
   const snapPoint =
     typeof height === 'number'
       ? Math.min(
-          height * Math.max(fontScale, 1) + bottomInset,
+          scaleSheetHeight({ height, textHeight }, fontScale) + bottomInset,
           windowHeight - topInset,
         )
-      : NAMED_HEIGHTS[height];
+      : NAMED_HEIGHTS[
+          windowHeight < MIN_HEIGHT_FOR_MEDIUM_SHEET ? 'tall' : height
+        ];
+  // A sheet whose height fits its content has no row to spare for the toast.
+  const isToastFloating =
+    typeof snapPoint === 'number' &&
+    windowHeight - topInset - snapPoint >= MIN_HEIGHT_FOR_FLOATING_TOAST;
+  const hasToast = isOpen && isModal;
+  const hasInlineToast = hasToast && !isToastFloating;
 
   useEffect(() => {
     if (!isOpen) {
@@ -140,7 +162,7 @@ function SheetPanel({
             : { marginLeft: leftOffset }
         }
       >
-        <SheetContext value={{ onClose, isModal }}>
+        <SheetContext value={{ onClose, isModal, hasInlineToast }}>
           <View
             aria-hidden={!isOpen}
             style={[styles.content, { paddingBottom: bottomInset }]}
@@ -149,6 +171,9 @@ function SheetPanel({
           </View>
         </SheetContext>
       </BottomSheet>
+      {hasToast && isToastFloating && (
+        <FloatingToastOutlet layer="sheet" bottom={snapPoint + SPACING.sm} />
+      )}
       {/* Absorbs the second tap of a double tap while the sheet closes. */}
       {!isOpen && (
         <View

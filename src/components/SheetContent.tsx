@@ -1,9 +1,10 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/layout';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 import { SheetContext } from './SheetContext';
+import { InlineToastOutlet } from './ToastOutlet';
 
 interface SheetContentProps {
   title: string;
@@ -56,7 +57,20 @@ export function SheetContent({
         )}
       </View>
       <View style={styles.fill}>{children}</View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {sheet?.hasInlineToast && (
+        <InlineToastOutlet layer="sheet" style={styles.toast} />
+      )}
+      {footer ? (
+        // Scrolls only when large text makes it taller than the sheet.
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="always"
+          style={styles.footerScroller}
+          contentContainerStyle={styles.footer}
+        >
+          {footer}
+        </ScrollView>
+      ) : null}
     </View>
   );
 }
@@ -71,6 +85,8 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg,
     paddingBottom: SPACING.md,
   },
+  toast: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footerScroller: { flexGrow: 0 },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

@@ -4,4 +4,6 @@ import { createContext } from 'react';
 export const SheetContext = createContext<{
   onClose(): void;
   isModal: boolean;
+  /** Whether SheetContent displays the toast above its footer. */
+  hasInlineToast: boolean;
 } | null>(null);

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { createStylesHook, useTheme } from '../context/ThemeContext';
 import type { ToastAction } from '../context/ToastContext';
-import { useBottomInset } from '../hooks/useBottomInset';
 import {
   FLOATING_CONTROL_SIZE,
   MIN_TOUCH_SIZE,
@@ -25,8 +23,6 @@ const ICONS = {
   success: 'checkmark-circle-outline',
   error: 'alert-circle-outline',
 } as const;
-/** Clears the tallest bottom controls, which are the editor's toolbar and footer. */
-const BOTTOM_CLEARANCE = 82;
 
 export function ToastBar({
   toast,
@@ -38,51 +34,44 @@ export function ToastBar({
   const styles = useStyles();
   const { colors } = useTheme();
   const { kind, message, action } = toast;
-  const bottom = useBottomInset() + BOTTOM_CLEARANCE;
 
   return (
-    <KeyboardStickyView style={[styles.container, { bottom }]}>
-      <View role={kind === 'error' ? 'alert' : 'status'} style={styles.toast}>
-        <View style={styles.summary}>
-          {kind === 'progress' ? (
-            <ActivityIndicator aria-hidden color={colors.onPrimary} />
-          ) : (
-            <Icon name={ICONS[kind]} color="onPrimary" />
-          )}
-          <AppText variant="secondary" color="onPrimary" style={styles.message}>
-            {message}
-          </AppText>
-        </View>
-        {action && (
-          <HighlightPressable
-            style={styles.action}
-            onPress={() => {
-              onDismiss();
-              action.onPress();
-            }}
-          >
-            <AppText variant="label" color="accentOnPrimary">
-              {action.label}
-            </AppText>
-          </HighlightPressable>
+    <View
+      role={kind === 'error' ? 'alert' : 'status'}
+      style={[styles.toast, action && styles.withAction]}
+    >
+      <View style={styles.summary}>
+        {kind === 'progress' ? (
+          <ActivityIndicator aria-hidden color={colors.onPrimary} />
+        ) : (
+          <Icon name={ICONS[kind]} color="onPrimary" />
         )}
+        <AppText variant="secondary" color="onPrimary" style={styles.message}>
+          {message}
+        </AppText>
       </View>
-    </KeyboardStickyView>
+      {action && (
+        <HighlightPressable
+          style={styles.action}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        >
+          <AppText variant="label" color="accentOnPrimary">
+            {action.label}
+          </AppText>
+        </HighlightPressable>
+      )}
+    </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  container: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
   // Only the action takes touches, so the toast never blocks a control beneath it.
   toast: {
-    width: '100%',
-    maxWidth: 420,
+    maxWidth: '100%',
+    alignSelf: 'center',
     minHeight: FLOATING_CONTROL_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
@@ -92,17 +81,19 @@ const useStyles = createStylesHook(({ colors }) => ({
     boxShadow: SHADOWS.overlay,
     pointerEvents: 'box-none',
   },
+  withAction: { width: 420 },
   summary: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingLeft: 18,
-    paddingRight: SPACING.sm,
+    paddingRight: SPACING.lg,
     paddingVertical: 10,
     pointerEvents: 'none',
   },
-  message: { flex: 1, fontWeight: '500' },
+  message: { flexShrink: 1, minWidth: 0, fontWeight: '500' },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

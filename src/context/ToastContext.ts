@@ -1,3 +1,4 @@
+import { createContext, type ReactElement } from 'react';
 import { createRequiredContext } from './createRequiredContext';
 
 export interface ToastAction {
@@ -16,3 +17,6 @@ export interface ToastController {
 
 export const [ToastContext, useToast] =
   createRequiredContext<ToastController>('ToastContext');
+
+/** The visible toast, for the outlet that displays it. */
+export const ToastElementContext = createContext<ReactElement | null>(null);

@@ -7,15 +7,24 @@ import {
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { ToastBar, type Toast } from '../components/ToastBar';
+import { FloatingToastOutlet } from '../components/ToastOutlet';
 import { getUserMessage } from '../core/UserFacingError';
-import { ToastContext, type ToastController } from './ToastContext';
+import { useBottomInset } from '../hooks/useBottomInset';
+import {
+  ToastContext,
+  ToastElementContext,
+  type ToastController,
+} from './ToastContext';
 
 const SHORT_DURATION_MS = 2_500;
 const LONG_DURATION_MS = 8_000;
 const PROGRESS_DELAY_MS = 400;
+/** Clears the tallest bottom controls, which are the editor's toolbar and footer. */
+const BOTTOM_CLEARANCE = 82;
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const bottom = useBottomInset() + BOTTOM_CLEARANCE;
   const controller = useMemo<ToastController>(
     () => ({
       showToast: (message, action) =>
@@ -56,8 +65,14 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ToastContext value={controller}>
-      {children}
-      {toast && <ToastBar toast={toast} onDismiss={() => setToast(null)} />}
+      <ToastElementContext
+        value={
+          toast && <ToastBar toast={toast} onDismiss={() => setToast(null)} />
+        }
+      >
+        {children}
+        <FloatingToastOutlet layer="app" bottom={bottom} />
+      </ToastElementContext>
     </ToastContext>
   );
 }

@@ -52,12 +52,16 @@ function handleMessage(message: AppMessage): void {
   }
 }
 
-// The keyboard and the Find sheet shrink the page, which can hide the caret or the current match.
-window.addEventListener('resize', () =>
-  view.dispatch(
-    view.hasFocus ? { scrollIntoView: true } : selectMatch(view.state, 0),
-  ),
-);
+// The keyboard, the Find sheet and a toast shrink the page, which can hide the caret or the match.
+let previousHeight = window.innerHeight;
+window.addEventListener('resize', () => {
+  if (window.innerHeight <= previousHeight) {
+    view.dispatch(
+      view.hasFocus ? { scrollIntoView: true } : selectMatch(view.state, 0),
+    );
+  }
+  previousHeight = window.innerHeight;
+});
 
 subscribeToApp(handleMessage);
 postToApp({ type: 'ready' });

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { RoundMenuButton } from '../../components/RoundButton';
+import { ScreenToastOutlet } from '../../components/ScreenToastOutlet';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { TextField } from '../../components/TextField';
 import { useDialogs } from '../../context/DialogContext';
@@ -114,18 +115,21 @@ export function PresetForm({
         )
       }
       footer={
-        <Button
-          label="Save"
-          isBusy={save.isPending}
-          // A second tap during the closing transition would create the preset twice.
-          isDisabled={!isFocused}
-          onPress={save.run}
-        />
+        <>
+          <ScreenToastOutlet />
+          <Button
+            label="Save"
+            isBusy={save.isPending}
+            // A second tap during the closing transition would create the preset twice.
+            isDisabled={!isFocused}
+            onPress={save.run}
+          />
+        </>
       }
     >
       <TextField
         label="Name"
-        placeholder="Friendlier"
+        placeholder="For example: Friendlier"
         value={name}
         onChangeText={setName}
         error={hasSubmitted || name.trim() ? nameError : null}
@@ -137,7 +141,7 @@ export function PresetForm({
       <TextField
         ref={textInput}
         label="Instruction"
-        placeholder="Use a warm, informal tone, and address the reader as “you”."
+        placeholder="For example: use a warm, informal tone, and address the reader as “you”."
         value={text}
         onChangeText={setText}
         error={hasSubmitted || text.trim() ? textError : null}

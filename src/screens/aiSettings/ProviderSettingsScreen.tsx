@@ -5,6 +5,7 @@ import type { ImproveError } from '../../ai/ImproveError';
 import { PROVIDER_NAMES } from '../../ai/providerMetadata';
 import { Banner } from '../../components/Banner';
 import { Icon } from '../../components/Icon';
+import { ScreenToastOutlet } from '../../components/ScreenToastOutlet';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import { SectionRow } from '../../components/SectionRow';
@@ -83,7 +84,7 @@ export function ProviderSettingsScreen({
   }
 
   return (
-    <ScrollScreen overline="AI" title={name}>
+    <ScrollScreen overline="AI" title={name} footer={<ScreenToastOutlet />}>
       {config?.isKeyUnreadable && (
         <Banner
           tone="danger"

@@ -11,13 +11,14 @@ import {
   useEditorState,
   usePageStatus,
 } from '../../context/EditorContext';
-import { formatNumber } from '../../core/formatCount';
+import { useToast } from '../../context/ToastContext';
+import { formatCount, formatNumber } from '../../core/formatCount';
 import { getActiveDocument } from '../../editor/editorStore';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { SPACING } from '../../theme/layout';
 import { useColumnOffset } from './useColumnOffset';
 
-export const FIND_SHEET_HEIGHT = 184;
+export const FIND_SHEET_SIZE = { height: 184, textHeight: 88 };
 
 /** Keeps the keyboard from changing what is typed, such as " into a curly quote. */
 const LITERAL_INPUT_PROPS = {
@@ -35,7 +36,7 @@ export function FindSheet(props: SheetVisibilityProps): ReactElement {
     <Sheet
       {...props}
       leftOffset={hasEditorColumn ? columnOffset : undefined}
-      height={FIND_SHEET_HEIGHT}
+      {...FIND_SHEET_SIZE}
       isModal={false}
     >
       <FindForm />
@@ -45,6 +46,7 @@ export function FindSheet(props: SheetVisibilityProps): ReactElement {
 
 function FindForm(): ReactElement {
   const { bridge } = useEditor();
+  const { showToast } = useToast();
   const { isNarrow } = useWindowLayout();
   const [text, setText] = useState('');
   const [replacement, setReplacement] = useState('');
@@ -62,6 +64,11 @@ function FindForm(): ReactElement {
     () => () => bridge.setSearchQuery({ text: '', isCaseSensitive: false }),
     [bridge],
   );
+
+  function replaceAllMatches(): void {
+    bridge.replaceMatches(replacement, 'all');
+    showToast(`Replaced ${formatCount(matchCount, 'occurrence')}`);
+  }
 
   const matchLabel = (
     <AppText
@@ -123,6 +130,7 @@ function FindForm(): ReactElement {
           <TextField
             {...LITERAL_INPUT_PROPS}
             label="Replace with"
+            placeholder={isNarrow ? 'Replace' : 'Replace with'}
             value={replacement}
             onChangeText={setReplacement}
             onSubmitEditing={() =>
@@ -132,12 +140,14 @@ function FindForm(): ReactElement {
           />
           <Chip
             label="Replace"
+            isDisabled={matchCount === 0}
             onPress={() => bridge.replaceMatches(replacement, 'current')}
           />
           <Chip
             label={isNarrow ? 'All' : 'Replace all'}
             accessibleName="Replace all"
-            onPress={() => bridge.replaceMatches(replacement, 'all')}
+            isDisabled={matchCount === 0}
+            onPress={replaceAllMatches}
           />
         </View>
       )}

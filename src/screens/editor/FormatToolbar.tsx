@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText, type AppTextProps } from '../../components/AppText';
 import { HighlightPressable } from '../../components/HighlightPressable';
 import { Icon } from '../../components/Icon';
@@ -9,11 +9,35 @@ import { createStylesHook } from '../../context/ThemeContext';
 import type { FormatName } from '../../editor/messages';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
 
+/** Nine buttons, the divider and the capsule's border. */
+const FULL_WIDTH = 9 * MIN_TOUCH_SIZE + 3;
+/** The part of the last visible button that an overflowing toolbar displays. */
+const PARTIAL_BUTTON_WIDTH = 28;
+
+/** The widest capsule that ends within an icon, which shows that the toolbar scrolls. */
+function getCapsuleWidth(containerWidth: number): number {
+  const availableWidth = containerWidth - 2 * SPACING.xs;
+  if (availableWidth >= FULL_WIDTH) {
+    return FULL_WIDTH;
+  }
+  return (
+    availableWidth - ((availableWidth - PARTIAL_BUTTON_WIDTH) % MIN_TOUCH_SIZE)
+  );
+}
+
 export function FormatToolbar(): ReactElement {
   const styles = useStyles();
+  const [containerWidth, setContainerWidth] = useState(
+    useWindowDimensions().width,
+  );
   return (
-    <View style={styles.container}>
-      <View style={styles.capsule}>
+    <View
+      onLayout={event => setContainerWidth(event.nativeEvent.layout.width)}
+      style={styles.container}
+    >
+      <View
+        style={[styles.capsule, { width: getCapsuleWidth(containerWidth) }]}
+      >
         <ScrollView
           horizontal
           role="toolbar"
@@ -116,15 +140,10 @@ function UndoButtons(): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors, floatingSurface }) => ({
-  container: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-  },
-  capsule: { ...floatingSurface, flexShrink: 1 },
+  container: { alignItems: 'center', paddingTop: SPACING.xs },
+  capsule: floatingSurface,
   scroller: { flexGrow: 0, borderRadius: RADIUS.pill },
-  buttons: { alignItems: 'center', padding: 2 },
+  buttons: { alignItems: 'center' },
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { ScreenToastOutlet } from '../../components/ScreenToastOutlet';
 import { useDocumentValue, useEditor } from '../../context/EditorContext';
+import { SPACING } from '../../theme/layout';
 import { BodyEditor } from './BodyEditor';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
@@ -42,17 +44,22 @@ export function PromptEditor({ promptId }: { promptId: string }): ReactElement {
         key={promptId}
         promptId={promptId}
         isReadOnly={isInTrash}
+        maxLineCount={layout.maxTitleLineCount}
         isHiddenUnlessFocused={!layout.hasHeader}
       />
       {layout.hasTabsAndTags && (
         <TagRow promptId={promptId} isReadOnly={isInTrash} />
       )}
       <BodyEditor />
+      {layout.hasInlineToast && <ScreenToastOutlet style={styles.toast} />}
       {layout.hasToolbar && !isInTrash && <FormatToolbar />}
-      <EditorFooter promptId={promptId} />
+      {layout.hasFooter && <EditorFooter promptId={promptId} />}
       <Animated.View style={layout.bottomSpacerStyle} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  toast: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

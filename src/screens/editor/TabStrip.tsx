@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { HighlightPressable } from '../../components/HighlightPressable';
 import { IconButton } from '../../components/IconButton';
@@ -20,6 +20,7 @@ const PREVIOUS_TAB_VISIBLE_WIDTH = 88;
 export function TabStrip({ activeId }: { activeId: string }): ReactElement {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
   const promptIds = useEditorState(state => state.tabs.promptIds);
   const [widthsById, setWidthsById] = useState<Record<string, number>>({});
   const activeOffset = sumBy(
@@ -31,7 +32,7 @@ export function TabStrip({ activeId }: { activeId: string }): ReactElement {
     scrollRef.current?.scrollTo({
       x: Math.max(activeOffset - PREVIOUS_TAB_VISIBLE_WIDTH, 0),
     });
-  }, [activeOffset, widthsById]);
+  }, [activeOffset, widthsById, windowWidth]);
 
   return (
     <View style={styles.strip}>

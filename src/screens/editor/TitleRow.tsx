@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { useDocumentValue, useEditor } from '../../context/EditorContext';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
@@ -9,15 +9,20 @@ import { useCopyPrompt } from '../../hooks/useCopyPrompt';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
 import { TEXT_VARIANTS } from '../../theme/typography';
 
+const INPUT_INSET = (MIN_TOUCH_SIZE - TEXT_VARIANTS.title.lineHeight) / 2;
+
 interface TitleRowProps {
   promptId: string;
   isReadOnly: boolean;
+  /** A longer title scrolls inside the field. */
+  maxLineCount: number;
   isHiddenUnlessFocused: boolean;
 }
 
 export function TitleRow({
   promptId,
   isReadOnly,
+  maxLineCount,
   isHiddenUnlessFocused,
 }: TitleRowProps): ReactElement {
   const styles = useStyles();
@@ -28,10 +33,13 @@ export function TitleRow({
   const title = useDocumentValue(promptId, document => document.text.title);
   const isNew = useDocumentValue(promptId, isUntouchedNewPrompt);
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const maxHeight =
+    maxLineCount * TEXT_VARIANTS.title.lineHeight * fontScale + 2 * INPUT_INSET;
 
   function editTitle(text: string): void {
     try {
-      session.editTitle(promptId, text);
+      session.editTitle(promptId, text.replace(/[\r\n]+/g, ' '));
     } catch (error) {
       showError(error);
     }
@@ -42,6 +50,7 @@ export function TitleRow({
       style={[styles.row, isHiddenUnlessFocused && !isFocused && styles.hidden]}
     >
       <TextInput
+        multiline
         aria-label="Title"
         placeholder="Title"
         placeholderTextColor={colors.mutedText}
@@ -54,8 +63,10 @@ export function TitleRow({
         onBlur={() => setIsFocused(false)}
         returnKeyType="next"
         submitBehavior="submit"
+        // react-native-web ignores submitBehavior, which overrides this prop on a phone.
+        blurOnSubmit
         onSubmitEditing={() => bridge.setFocus(true)}
-        style={styles.input}
+        style={[styles.input, { maxHeight }]}
       />
       <IconButton
         label="Copy"
@@ -70,19 +81,23 @@ export function TitleRow({
 const useStyles = createStylesHook(({ colors }) => ({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingLeft: SPACING.xl,
     paddingRight: 18,
     paddingTop: SPACING.xs,
   },
   hidden: { display: 'none' },
   input: {
+    ...TEXT_VARIANTS.title,
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
-    padding: 0,
-    fontSize: TEXT_VARIANTS.title.fontSize,
-    fontWeight: TEXT_VARIANTS.title.fontWeight,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    // Unlike padding, a border does not display the lines that are scrolled out of view.
+    borderTopWidth: INPUT_INSET,
+    borderBottomWidth: INPUT_INSET,
+    borderColor: 'transparent',
     color: colors.text,
   },
 }));

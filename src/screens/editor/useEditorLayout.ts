@@ -7,23 +7,31 @@ import {
 import { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { scaleSheetHeight } from '../../components/Sheet';
 import { useEditor } from '../../context/EditorContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { SPACING } from '../../theme/layout';
-import { FIND_SHEET_HEIGHT } from './FindSheet';
+import { FIND_SHEET_SIZE } from './FindSheet';
 
+const MAX_TITLE_LINE_COUNT = 3;
 const MIN_HEIGHT_FOR_TABS_AND_TAGS = 440;
+const MIN_HEIGHT_FOR_WRAPPED_TITLE = 380;
 const MIN_HEIGHT_FOR_HEADER = 280;
 
 interface EditorLayout {
   hasHeader: boolean;
   hasTabsAndTags: boolean;
   hasToolbar: boolean;
+  hasFooter: boolean;
+  hasInlineToast: boolean;
+  maxTitleLineCount: number;
   bottomSpacerStyle: ReturnType<typeof useAnimatedStyle<{ height: number }>>;
 }
 
 export function useEditorLayout(): EditorLayout {
   const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { hasEditorColumn, hasDrawerColumn } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const sheetInset = useBottomInset();
   const isFindOpen = useStore(
@@ -37,7 +45,7 @@ export function useEditorLayout(): EditorLayout {
 
   const textScale = Math.max(fontScale, 1);
   const sheetHeight = isFindOpen
-    ? FIND_SHEET_HEIGHT * textScale + sheetInset
+    ? scaleSheetHeight(FIND_SHEET_SIZE, fontScale) + sheetInset
     : 0;
   const coveredHeight = keyboardHeight + sheetHeight;
   const availableHeight =
@@ -48,11 +56,20 @@ export function useEditorLayout(): EditorLayout {
     height: Math.max(sheetHeight - keyboardOffset.get(), restingInset),
   }));
 
+  const hasHeader =
+    coveredHeight === 0 || availableHeight >= MIN_HEIGHT_FOR_HEADER;
   return {
-    hasHeader: coveredHeight === 0 || availableHeight >= MIN_HEIGHT_FOR_HEADER,
+    hasHeader,
     hasTabsAndTags:
       coveredHeight === 0 || availableHeight >= MIN_HEIGHT_FOR_TABS_AND_TAGS,
     hasToolbar: !isFindOpen,
+    hasFooter: hasHeader || !isFindOpen,
+    // With two columns, the open drawer pushes the editor off the screen, so the toast floats.
+    hasInlineToast: !hasEditorColumn || hasDrawerColumn || coveredHeight > 0,
+    maxTitleLineCount:
+      availableHeight >= MIN_HEIGHT_FOR_WRAPPED_TITLE
+        ? MAX_TITLE_LINE_COUNT
+        : 1,
     bottomSpacerStyle,
   };
 }

@@ -59,7 +59,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: 2,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   unchanged: {},
   removed: { backgroundColor: colors.dangerSurface },
   added: { backgroundColor: colors.successSurface },

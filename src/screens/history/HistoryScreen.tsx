@@ -57,7 +57,10 @@ export function HistoryScreen({
           icon="time-outline"
           message="This prompt and its versions were deleted"
         >
-          <Button label="Back to library" onPress={navigation.popToTop} />
+          <Button
+            label="Open library"
+            onPress={() => navigation.popTo('Library')}
+          />
         </EmptyState>
       );
     }

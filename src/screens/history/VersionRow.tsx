@@ -53,6 +53,11 @@ export function VersionRow({
           <AppText variant="secondary" color="mutedText" numberOfLines={2}>
             {formatVersionOrigin(version)}
           </AppText>
+          {version.source === 'merge' && (
+            <AppText variant="caption" color="accent">
+              Kept when two edits overlapped
+            </AppText>
+          )}
         </View>
         {version.isCurrent ? (
           <View style={styles.badge}>

@@ -26,7 +26,9 @@ export function BulkReviewStep({
   useBackButton(true, returnToList);
 
   return (
-    <SheetContext value={{ onClose: returnToList, isModal: true }}>
+    <SheetContext
+      value={{ onClose: returnToList, isModal: true, hasInlineToast: true }}
+    >
       <View style={StyleSheet.absoluteFill}>
         <SessionContent
           title={`${position} of ${items.length}`}

@@ -104,7 +104,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  caption: { flex: 1 },
+  caption: { flex: 1, minWidth: 0 },
   warning: { color: colors.danger },
   text: { lineHeight: 23 },
   removed: {

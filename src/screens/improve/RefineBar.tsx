@@ -32,7 +32,7 @@ export function RefineBar({ session }: RefineBarProps): ReactElement {
   }
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, error !== null && styles.topAligned]}>
       <TextField
         label="Refine"
         isLabelHidden
@@ -81,7 +81,8 @@ export function RefineBar({ session }: RefineBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  topAligned: { alignItems: 'flex-start' },
   field: { flex: 1 },
   capsule: {
     gap: 0,

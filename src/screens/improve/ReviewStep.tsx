@@ -125,6 +125,7 @@ export function ReviewStep({
           style={[
             styles.controls,
             isWide && styles.row,
+            isWide && variableCheck.hasWarning && styles.bottomAligned,
             isKeyboardVisible && isShort && styles.hidden,
           ]}
         >
@@ -210,7 +211,8 @@ const styles = StyleSheet.create({
   spaced: { marginTop: SPACING.md },
   compact: { minHeight: 72 },
   actions: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  bottomAligned: { alignItems: 'flex-end' },
   hidden: { display: 'none' },
   fill: { flex: 1 },
 });

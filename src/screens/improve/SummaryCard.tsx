@@ -26,10 +26,10 @@ export function SummaryCard({
   return (
     <View style={styles.card}>
       <View style={styles.header}>
-        <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+        <AppText variant="rowTitle" numberOfLines={1}>
           {title}
         </AppText>
-        <AppText variant="caption" color="mutedText" style={styles.counts}>
+        <AppText variant="caption" color="mutedText">
           {counts}
         </AppText>
       </View>
@@ -68,7 +68,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
-  counts: { maxWidth: '60%' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 }));

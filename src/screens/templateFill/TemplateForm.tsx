@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RoundButton } from '../../components/RoundButton';
+import { ScreenToastOutlet } from '../../components/ScreenToastOutlet';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useLibraryDatabase } from '../../context/LibraryContext';
 import { useServices } from '../../context/ServicesContext';
@@ -53,6 +54,10 @@ export function TemplateForm({
   function clearValues(): void {
     setValues(NO_VALUES);
     setHasCopied(false);
+    showToast('Values cleared', {
+      label: 'Undo',
+      onPress: () => setValues(values),
+    });
   }
 
   const copy = useAsyncAction(async () => {
@@ -83,7 +88,12 @@ export function TemplateForm({
           />
         )
       }
-      footer={<Button label="Copy" icon="copy-outline" onPress={copy.run} />}
+      footer={
+        <>
+          <ScreenToastOutlet />
+          <Button label="Copy" icon="copy-outline" onPress={copy.run} />
+        </>
+      }
     >
       {notice !== null && <Banner tone="info" message={notice} />}
       <PagedItems
