@@ -37,6 +37,8 @@ export interface RecordMetadata {
   trashedBy?: string;
   /** Purged prompts: the fields to return to if a new version arrives. They hold no text. */
   purgedFields?: PromptFields;
+  /** Links: deleted with their prompt, not removed from it. */
+  isPurged?: boolean;
   /** Presets: the preset whose conflict created this one. */
   originalId?: string;
   /** Deleted presets: tells a stale copy of the deleted contents from an edit. */

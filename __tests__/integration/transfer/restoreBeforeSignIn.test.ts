@@ -1,5 +1,6 @@
 // A new phone restores a backup, and only then signs in to the account that holds the same library.
 import fc from 'fast-check';
+import { buildTag } from '../../../src/core/tags';
 import { movePrompts } from '../../../src/db/bulkActions';
 import { renameCategory } from '../../../src/db/categories';
 import { deleteCategory } from '../../../src/db/deleteCategory';
@@ -10,6 +11,7 @@ import {
   updatePreset,
 } from '../../../src/db/presets';
 import { getPrompt } from '../../../src/db/prompts';
+import { changePromptTags } from '../../../src/db/promptTags';
 import { createPrompt } from '../../../src/db/savePrompt';
 import { joinAccount } from '../../../src/db/sync/join';
 import { listEveryPromptId } from '../../../src/db/transfer/exportQueries';
@@ -116,6 +118,7 @@ test('a prompt that the account has trashed stays in Trash', async () => {
 });
 
 test('what the account has deleted forever comes back', async () => {
+  await changePromptTags(oldPhone.db, [promptId], { add: [buildTag('email')] });
   await oldPhone.sync();
   await copyLibrary();
   await trashPrompts(oldPhone.db, [promptId]);
@@ -128,6 +131,7 @@ test('what the account has deleted forever comes back', async () => {
   expect((await describeLibrary(oldPhone.db)).prompts).toMatchObject([
     {
       categoryPath: ['Work', 'Sales'],
+      tags: ['email'],
       versions: [{ body: 'One' }, { body: 'Two' }],
     },
   ]);

@@ -71,7 +71,11 @@ export function deletePromptRecords(
   records: WorkingSet,
   prompt: LiveRecord<'prompts'>,
 ): void {
-  records.deleteGroup(getRecordKey('prompts', prompt.id));
+  const groupKey = getRecordKey('prompts', prompt.id);
+  for (const { id } of records.listLive('links', groupKey)) {
+    records.write('links', id, { fields: null, metadata: { isPurged: true } });
+  }
+  records.deleteGroup(groupKey);
   records.write('prompts', prompt.id, {
     fields: null,
     metadata: { purgedFields: prompt.fields },

@@ -1,12 +1,19 @@
 // A tag's id derives from its name, so creating a tag or a link reuses a tombstone's id.
-// An offer from a joining device never does.
-import { parseLinkId } from '../../../src/core/sync/fields';
+// An offer from a joining device does so only for the links of a purged prompt that has returned.
+import { parseLinkId, type LinkFields } from '../../../src/core/sync/fields';
 import type { QueueItem } from '../../../src/core/sync/queueItems';
 import { getRecordKey } from '../storedRecords';
 import type { ItemOutcome } from '../SyncStore';
 import type { WorkingSet } from '../WorkingSet';
 import { claimField } from './lastWriterWins';
 import type { RuleContext } from './RuleContext';
+
+function writeLink(records: WorkingSet, fields: LinkFields): void {
+  records.write('links', `${fields.promptId}:${fields.tagId}`, {
+    fields,
+    metadata: { isPurged: undefined },
+  });
+}
 
 export function createTag(
   { records }: RuleContext,
@@ -38,10 +45,7 @@ function copyUnseenLinks(
     getRecordKey('tags', recordId),
   )) {
     if (link.revision > revision) {
-      const { promptId } = link.fields;
-      records.write('links', `${promptId}:${targetTagId}`, {
-        fields: { promptId, tagId: targetTagId },
-      });
+      writeLink(records, { ...link.fields, tagId: targetTagId });
     }
   }
 }
@@ -79,7 +83,7 @@ export function createLink(
   if (!records.findLive('tags', fields.tagId)) {
     records.write('tags', fields.tagId, { fields: item.payload.tag });
   }
-  records.write('links', item.recordId, { fields });
+  writeLink(records, fields);
   return null;
 }
 
@@ -87,9 +91,12 @@ export function offerLink(
   context: RuleContext,
   item: QueueItem<'offerLink'>,
 ): ItemOutcome {
-  return context.records.find('links', item.recordId)
-    ? null
-    : createLink(context, item);
+  const { records } = context;
+  const link = records.find('links', item.recordId);
+  const { promptId } = parseLinkId(item.recordId);
+  const hasPromptReturned =
+    link?.metadata.isPurged && records.findLive('prompts', promptId);
+  return !link || hasPromptReturned ? createLink(context, item) : null;
 }
 
 export function deleteLink(
