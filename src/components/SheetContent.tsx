@@ -1,7 +1,7 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/layout';
-import { AppText } from './AppText';
+import { HeaderText } from './HeaderText';
 import { RoundButton } from './RoundButton';
 import { SheetContext } from './SheetContext';
 import { InlineToastOutlet } from './ToastOutlet';
@@ -36,13 +36,13 @@ export function SheetContent({
     >
       <View style={styles.header}>
         <View style={styles.fill}>
-          <AppText role="heading" variant="title" numberOfLines={2}>
+          <HeaderText role="heading" variant="title" numberOfLines={2}>
             {title}
-          </AppText>
+          </HeaderText>
           {subtitle !== undefined && (
-            <AppText variant="secondary" color="mutedText" numberOfLines={2}>
+            <HeaderText variant="secondary" color="mutedText" numberOfLines={2}>
               {subtitle}
-            </AppText>
+            </HeaderText>
           )}
         </View>
         {action}

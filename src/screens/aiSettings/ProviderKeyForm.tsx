@@ -7,8 +7,7 @@ import { useDialogs } from '../../context/DialogContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import type { VendorKind } from '../../core/records';
-import { getUserMessage } from '../../core/UserFacingError';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormAction } from '../../hooks/useFormAction';
 import { saveProviderKey } from '../../improve/providerKeys';
 import { SPACING } from '../../theme/layout';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
@@ -28,7 +27,6 @@ export function ProviderKeyForm({
   const { requestConfirmation } = useDialogs();
   const { showToast } = useToast();
   const [input, setInput] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   useDiscardConfirmation(input.trim() !== '', {
     title: 'Discard this key?',
@@ -44,29 +42,25 @@ export function ProviderKeyForm({
     });
   }
 
-  const save = useAsyncAction(
-    async () => {
-      setErrorMessage(null);
-      const outcome = await saveProviderKey(
-        services,
-        kind,
-        input,
-        confirmReplacement,
-      );
-      if (outcome === 'cancelled') {
-        return;
-      }
-      setInput('');
-      Keyboard.dismiss();
-      await onSaved();
-      showToast(
-        outcome === 'verified'
-          ? 'Key saved'
-          : 'Key saved, but it couldn’t be checked',
-      );
-    },
-    error => setErrorMessage(getUserMessage(error)),
-  );
+  const save = useFormAction(async () => {
+    const outcome = await saveProviderKey(
+      services,
+      kind,
+      input,
+      confirmReplacement,
+    );
+    if (outcome === 'cancelled') {
+      return;
+    }
+    setInput('');
+    Keyboard.dismiss();
+    await onSaved();
+    showToast(
+      outcome === 'verified'
+        ? 'Key saved'
+        : 'Key saved, but it couldn’t be checked',
+    );
+  });
 
   return (
     <View style={styles.form}>
@@ -74,11 +68,11 @@ export function ProviderKeyForm({
         label="API key"
         placeholder={hasKey ? 'Paste a new key' : 'Paste your key'}
         hint={`Your key stays in this device’s keychain and is sent only to ${PROVIDER_NAMES[kind]}.`}
-        error={errorMessage}
+        error={save.errorMessage}
         value={input}
         onChangeText={text => {
           setInput(text);
-          setErrorMessage(null);
+          save.clearError();
         }}
         readOnly={save.isPending}
         secureTextEntry

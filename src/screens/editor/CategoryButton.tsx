@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { HeaderText } from '../../components/HeaderText';
 import { HighlightPressable } from '../../components/HighlightPressable';
 import { Icon } from '../../components/Icon';
 import { useEditor } from '../../context/EditorContext';
@@ -35,24 +35,24 @@ export function CategoryButton({
       style={styles.button}
     >
       {path.length > 1 && (
-        <AppText
+        <HeaderText
           variant="caption"
           color="mutedText"
           numberOfLines={1}
           ellipsizeMode="head"
         >
           {path.slice(0, -1).join(' / ')}
-        </AppText>
+        </HeaderText>
       )}
       <View style={styles.nameRow}>
-        <AppText
+        <HeaderText
           variant={category ? 'rowTitle' : 'label'}
           color={category ? 'text' : 'mutedText'}
           numberOfLines={1}
           style={styles.name}
         >
           {path.at(-1)}
-        </AppText>
+        </HeaderText>
         {!isReadOnly && (
           <Icon name="chevron-down" size={14} color="mutedText" />
         )}

@@ -18,7 +18,7 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { SPACING } from '../../theme/layout';
 import { useColumnOffset } from './useColumnOffset';
 
-export const FIND_SHEET_SIZE = { height: 184, textHeight: 88 };
+export const FIND_SHEET_SIZE = { height: 184, textHeight: 64 };
 
 /** Keeps the keyboard from changing what is typed, such as " into a curly quote. */
 const LITERAL_INPUT_PROPS = {
