@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../context/ThemeContext';
 import { useBackButton } from '../hooks/useBackButton';
 import { RADIUS, SHADOWS, SPACING } from '../theme/layout';
+import { AppText } from './AppText';
 import { Button } from './Button';
-import { HeaderText } from './HeaderText';
 import { useModalRegistration } from './ModalBackground';
 
 interface DialogFrameProps {
@@ -48,9 +48,9 @@ export function DialogFrame({
         contentContainerStyle={styles.centered}
       >
         <View style={styles.card}>
-          <HeaderText role="heading" variant="title">
+          <AppText role="heading" variant="title">
             {title}
-          </HeaderText>
+          </AppText>
           {children}
           <View style={styles.buttons}>
             <Button

@@ -35,7 +35,9 @@ export function SectionRow({
     <>
       {icon && <Icon name={icon} size={22} color={color} />}
       <View style={styles.labels}>
-        <AppText color={color}>{label}</AppText>
+        <AppText color={color} style={styles.label}>
+          {label}
+        </AppText>
         {detail ? (
           <AppText variant="secondary" color="mutedText">
             {detail}
@@ -77,4 +79,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   labels: { flex: 1 },
+  label: { textAlign: 'left' },
 });

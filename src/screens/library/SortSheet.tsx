@@ -28,7 +28,7 @@ const FIELD_OPTIONS = {
 export function SortSheet(props: SheetVisibilityProps): ReactElement {
   const [sort, setSort] = usePreference(SORT_PREFERENCE);
   return (
-    <Sheet {...props} height={310}>
+    <Sheet {...props} height={310} textHeight={70}>
       <SheetContent title="Sort">
         <ScrollView contentContainerStyle={styles.content}>
           <Section>

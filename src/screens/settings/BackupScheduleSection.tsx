@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { Section } from '../../components/Section';
-import { SectionRow } from '../../components/SectionRow';
 import { ToggleRow } from '../../components/ToggleRow';
+import { ValueRow } from '../../components/ValueRow';
 import { formatRelativeTime } from '../../core/formatTime';
 import { BACKUP_HOURS_RANGE, SETTING_SCHEMAS } from '../../core/settings';
 import { useSetting } from '../../hooks/usePreference';
@@ -46,14 +45,11 @@ export function BackupScheduleSection({
           onChange={setBackupHours}
         />
       )}
-      <SectionRow
+      <ValueRow
         label="Last backup"
-        trailing={
-          backups && (
-            <AppText color="mutedText">
-              {backups[0] ? formatRelativeTime(backups[0].createdAt) : 'Never'}
-            </AppText>
-          )
+        value={
+          backups &&
+          (backups[0] ? formatRelativeTime(backups[0].createdAt) : 'Never')
         }
       />
     </Section>

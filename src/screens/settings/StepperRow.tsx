@@ -1,6 +1,6 @@
 import { clamp, round } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { createStylesHook } from '../../context/ThemeContext';
@@ -16,6 +16,8 @@ interface StepperRowProps {
   onChange(value: number): void;
 }
 
+/** With less room for the label, the stepper wraps under it. */
+const MIN_LABEL_WIDTH = 96;
 const REPEAT_INTERVAL_MS = 80;
 const DECIMAL_PRECISION = 2;
 
@@ -29,6 +31,7 @@ export function StepperRow({
   onChange,
 }: StepperRowProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
 
   function changeValue(delta: number): void {
     const nextValue = round(value + delta, DECIMAL_PRECISION);
@@ -37,7 +40,11 @@ export function StepperRow({
 
   return (
     <View role="group" aria-label={label} style={styles.row}>
-      <AppText style={styles.label}>{label}</AppText>
+      <AppText
+        style={[styles.label, { minWidth: MIN_LABEL_WIDTH * fontScale }]}
+      >
+        {label}
+      </AppText>
       <View style={styles.stepper}>
         <StepButton
           icon="remove"
@@ -111,7 +118,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  label: { flex: 1, minWidth: 96 },
+  label: { flex: 1 },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,33 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Section } from '../../components/Section';
 import { SectionRow } from '../../components/SectionRow';
+import { ValueRow } from '../../components/ValueRow';
 import { useSyncStatus } from '../../context/SyncContext';
 import { formatCount, formatNumber } from '../../core/formatCount';
 import { formatDateTime } from '../../core/formatTime';
 import { UserFacingError } from '../../core/UserFacingError';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSyncIndicator } from '../../hooks/useSyncIndicator';
-
-function ValueRow({
-  label,
-  value,
-}: {
-  label: string;
-  value: string;
-}): ReactElement {
-  return (
-    <SectionRow
-      label={label}
-      trailing={
-        <AppText color="mutedText" style={styles.value}>
-          {value}
-        </AppText>
-      }
-    />
-  );
-}
 
 export function SyncStatusSections(): ReactElement {
   const { state, lastSyncAt, waitingCount, parkedItems, parkedCount, syncNow } =
@@ -81,7 +61,3 @@ export function SyncStatusSections(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  value: { maxWidth: '65%', textAlign: 'right' },
-});

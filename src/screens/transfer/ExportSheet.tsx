@@ -52,6 +52,7 @@ const FORMAT_DESCRIPTIONS: Record<ExportFormat, string> = {
 
 const BASE_HEIGHT = 392;
 const SCOPE_ROW_HEIGHT = 53;
+const TEXT_HEIGHT = 200;
 
 export function ExportSheet({
   isOpen,
@@ -64,6 +65,7 @@ export function ExportSheet({
       isOpen={isOpen}
       onClose={onClose}
       height={BASE_HEIGHT + scopes.length * SCOPE_ROW_HEIGHT}
+      textHeight={TEXT_HEIGHT}
     >
       <ExportForm scopes={scopes} onClose={onClose} />
     </Sheet>

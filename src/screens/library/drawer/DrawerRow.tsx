@@ -40,7 +40,10 @@ export function DrawerRow({
         accessibilityHint={formatCount(promptCount, 'prompt')}
         accessibilityState={{ selected: isCurrent }}
         onPress={onPress}
-        style={[styles.button, !menuItems && styles.withoutMenu]}
+        style={[
+          styles.button,
+          !menuItems && !hasLargeText && styles.countInset,
+        ]}
       >
         {icon ? <View style={styles.icon}>{icon}</View> : null}
         <View style={[styles.labels, !hasLargeText && styles.inlineLabels]}>
@@ -83,7 +86,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     borderRadius: RADIUS.card,
   },
-  withoutMenu: { paddingRight: 14 },
+  countInset: { paddingRight: 14 },
   icon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
   labels: { flex: 1, paddingVertical: SPACING.xs },
   inlineLabels: {

@@ -25,7 +25,12 @@ export function TagColorSheet({
   });
 
   return (
-    <Sheet isOpen={tag !== null} onClose={onClose} height={220}>
+    <Sheet
+      isOpen={tag !== null}
+      onClose={onClose}
+      height={220}
+      textHeight={130}
+    >
       {tag && (
         <SheetContent title="Color" subtitle={tag.name}>
           <ScrollView contentContainerStyle={styles.colors}>
