@@ -104,6 +104,16 @@ test('Empty trash deletes nothing until it is confirmed', async ({ page }) => {
   await expect(page.getByText('Trash is empty')).toBeVisible();
 });
 
+test('the toast does not cover a dialog', async ({ page }) => {
+  await openView(page, 'Trash');
+
+  await getButton(page, 'Empty trash').click();
+
+  await expect(getDialog(page)).toBeVisible();
+  // Not retried, because the toast also disappears by itself.
+  expect(await page.getByRole('status').isVisible()).toBe(false);
+});
+
 test('prompts leave Trash after 30 days', async ({ page }) => {
   await page.clock.setSystemTime(Date.now() + 31 * 24 * 3_600_000);
   await page.reload();

@@ -8,6 +8,7 @@ import { RADIUS, SHADOWS, SPACING } from '../theme/layout';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { useModalRegistration } from './ModalBackground';
+import { InlineToastOutlet } from './ToastOutlet';
 
 interface DialogFrameProps {
   title: string;
@@ -41,6 +42,8 @@ export function DialogFrame({
       onAccessibilityEscape={onCancel}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >
+      {/* Takes over the floating toast, which would otherwise cover the buttons. */}
+      <InlineToastOutlet layer="app" style={styles.hidden} />
       <ScrollView
         keyboardShouldPersistTaps="always"
         bounces={false}
@@ -76,6 +79,7 @@ export function DialogFrame({
 
 const useStyles = createStylesHook(({ colors }) => ({
   scrim: { backgroundColor: colors.scrim },
+  hidden: { display: 'none' },
   centered: {
     flexGrow: 1,
     alignItems: 'center',
