@@ -42,6 +42,11 @@ async function selectReader(file: ReadableFile): Promise<BatchReader> {
   if (start.slice(0, 2).includes('\0')) {
     throw new UserFacingError(NOT_UTF8_MESSAGE);
   }
+  if (/^\s*```\w*\s*[[{]/.test(start)) {
+    throw new UserFacingError(
+      'This JSON is inside a code block, as chats display it. Remove the lines with ``` and try again.',
+    );
+  }
   if (hasLineLayout(start)) {
     return readJsonLines;
   }

@@ -22,6 +22,7 @@ test.each([
     'isn’t UTF-8',
   ],
   ['cut-off JSON', '[{"title":"A","body":"a"},{"ti', 'cut off before its end'],
+  ['a code block', '```json\n[{"body":"a"}]\n```', 'inside a code block'],
   ['a trailing comma', '[{"body":"a"},]', 'isn’t valid JSON'],
   [
     'deep nesting',
