@@ -16,7 +16,7 @@ export interface SaveResolution {
   isConflict: boolean;
 }
 
-const TEXT_FIELDS = ['title', 'body'] as const;
+export const TEXT_FIELDS = ['title', 'body'] as const;
 
 export function isSameText(left: PromptText, right: PromptText): boolean {
   return left.title === right.title && left.body === right.body;

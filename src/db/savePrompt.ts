@@ -5,7 +5,12 @@ import {
   throwIfInvalid,
 } from '../core/normalizeText';
 import type { PromptText, VersionSource } from '../core/records';
-import { getPromptTextError, isSameText, resolveSave } from '../core/saveRule';
+import {
+  getPromptTextError,
+  isSameText,
+  resolveSave,
+  TEXT_FIELDS,
+} from '../core/saveRule';
 import { UserFacingError } from '../core/UserFacingError';
 import { findExistingCategoryId } from './categories';
 import {
@@ -67,7 +72,7 @@ async function updatePromptText(
   // A field that the user did not touch takes the stored value, as its text and as its base.
   const incoming = { title: save.text.title, body: save.text.body };
   const base = { title: save.base.title, body: save.base.body };
-  for (const field of ['title', 'body'] as const) {
+  for (const field of TEXT_FIELDS) {
     if (incoming[field] === base[field]) {
       incoming[field] = base[field] = stored[field];
     }

@@ -142,6 +142,22 @@ describe('an invalid item', () => {
     return { ...pair, request: push.mock.calls[0][0] };
   }
 
+  test('is marked on other devices through the next save that holds its text', async () => {
+    const { phone, tablet, promptId } = await createSyncedPair();
+    await editPrompt(phone, promptId, { body: 'Parked' });
+    await editPrompt(phone, promptId, { title: 'Renamed' });
+    const push = ({ items: [first, ...others], ...request }) =>
+      phone.transport.push({
+        ...request,
+        items: [{ ...first, payload: {} }, ...others],
+      });
+
+    await phone.sync({ push });
+    await tablet.sync();
+
+    expect(await readHistory(tablet, promptId)).toContain('merge: Parked');
+  });
+
   test('is parked and listed', async () => {
     const { phone } = await parkEdit();
     expect(await readSyncSummary(phone.db)).toMatchObject({

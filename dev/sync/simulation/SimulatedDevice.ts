@@ -61,7 +61,7 @@ export class SimulatedDevice {
   }
 
   /** The text of the `merge` versions that are parked or queued, and so not on the server. */
-  listUnsentMergeKeys(): string[] {
+  private listUnsentMergeKeys(): string[] {
     const versions = this.connection.selectRows<
       PromptText & { promptId: string }
     >(`

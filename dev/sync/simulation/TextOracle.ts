@@ -1,8 +1,7 @@
 import type { PromptText } from '../../../src/core/records';
+import { TEXT_FIELDS } from '../../../src/core/saveRule';
 import { assertInvariant } from './invariants';
 import type { LibrarySnapshot } from './snapshots';
-
-const TEXT_FIELDS = ['title', 'body'] as const;
 
 /** A text key names one title or body within its prompt. Every edit types a unique value. */
 export function getTextKeys(text: PromptText & { promptId: string }): string[] {
@@ -52,11 +51,6 @@ export class TextOracle {
         this.savedKeys.delete(key);
       }
     }
-  }
-
-  /** A device's restore can erase the only `merge` version of a text that other versions also hold. */
-  recordErasedMarks(keys: string[]): void {
-    keys.forEach(key => this.overwrittenKeys.add(key));
   }
 
   /** Returns the number of texts that had to survive. */

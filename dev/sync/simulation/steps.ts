@@ -1,6 +1,6 @@
 // One step of a run: a user action, a network event or a fault.
 import { milliseconds } from 'date-fns/milliseconds';
-import { difference, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { TRASH_RETENTION_DAYS } from '../../../src/core/limits';
 import { UserFacingError } from '../../../src/core/UserFacingError';
 import { requeueParkedItems } from '../../../src/db/sync/queue';
@@ -54,11 +54,7 @@ async function restoreDevice(
   state: SimulationState,
   device: SimulatedDevice,
 ): Promise<void> {
-  const markedKeys = device.listUnsentMergeKeys();
   await device.restoreBackup();
-  state.oracle.recordErasedMarks(
-    difference(markedKeys, device.listUnsentMergeKeys()),
-  );
   recordRestore(state);
 }
 

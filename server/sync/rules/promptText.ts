@@ -1,6 +1,11 @@
 // The items that carry a version. Whichever text does not become current stays in History.
 import { hasSameOrigin } from '../../../src/core/copyIds';
-import { isSameText, resolveSave } from '../../../src/core/saveRule';
+import type { PromptText } from '../../../src/core/records';
+import {
+  isSameText,
+  resolveSave,
+  TEXT_FIELDS,
+} from '../../../src/core/saveRule';
 import type { PromptFields } from '../../../src/core/sync/fields';
 import type { QueueItem } from '../../../src/core/sync/queueItems';
 import type { ItemOutcome } from '../SyncStore';
@@ -69,6 +74,24 @@ function setCurrentVersion(
   });
 }
 
+/**
+ * Whether the version is the only one with a title or body that `currentText` lacks. That happens
+ * when it builds on a save that the server refused, and whose device may never send it again.
+ */
+function holdsUnseenText(
+  { records }: RuleContext,
+  { recordId, payload: { versionId } }: VersionItem,
+  currentText: PromptText,
+): boolean {
+  const text = getHashedText(records, versionId);
+  const otherTexts = listVersions(records, recordId)
+    .filter(({ id }) => id !== versionId)
+    .map(({ id }) => getHashedText(records, id));
+  return TEXT_FIELDS.some(field =>
+    [currentText, ...otherTexts].every(other => other[field] !== text[field]),
+  );
+}
+
 async function resolveSavedVersion(
   context: RuleContext,
   item: QueueItem<'savePrompt'>,
@@ -94,7 +117,12 @@ async function resolveSavedVersion(
 
   if (isSameText(text, incoming)) {
     setCurrentVersion(context, item, payload.versionId);
-  } else if (!isSameText(text, stored)) {
+    return null;
+  }
+  if (holdsUnseenText(context, item, text)) {
+    setMergeMark(records, payload.versionId, true);
+  }
+  if (!isSameText(text, stored)) {
     // One device changed the title and another the body, so no version holds the result yet.
     const combinedId = context.createUuid();
     insertVersion(context, combinedId, {
