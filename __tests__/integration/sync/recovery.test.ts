@@ -1,4 +1,5 @@
 import { RequestTooLargeError } from '../../../src/core/sync/messages';
+import { deriveTagId } from '../../../src/core/tags';
 import { setPromptsFavorite } from '../../../src/db/bulkActions';
 import { getPrompt, getPrompts } from '../../../src/db/prompts';
 import { createPrompt, savePrompt } from '../../../src/db/savePrompt';
@@ -13,6 +14,7 @@ import {
   readHistory,
   syncInOrder,
 } from '../../support/syncDevices';
+import { addPrompts } from '../../support/testLibrary';
 
 const NETWORK_ERROR = new Error('Network error');
 
@@ -156,6 +158,23 @@ describe('an invalid item', () => {
     await tablet.sync();
 
     expect(await readHistory(tablet, promptId)).toContain('merge: Parked');
+  });
+
+  test('that holds a new prompt delivers its tags and later changes when it is sent again', async () => {
+    const { phone, tablet } = await createSyncedPair();
+    const [promptId] = await addPrompts(phone.db, [
+      { body: 'New', tags: ['email'] },
+    ]);
+    await setPromptsFavorite(phone.db, [promptId], true);
+    await phone.sync({ push: createRejectingPush(phone, 'offerPrompt') });
+
+    await phone.db.write(['sync'], requeueParkedItems);
+    await syncInOrder(phone, tablet);
+
+    expect(await getPrompt(tablet.db, promptId)).toMatchObject({
+      isFavorite: true,
+      tagIds: [deriveTagId('email')],
+    });
   });
 
   test('is parked and listed', async () => {

@@ -72,7 +72,12 @@ export function createLink(
 ): ItemOutcome {
   const { records } = context;
   const fields = parseLinkId(item.recordId);
-  if (!records.findLive('prompts', fields.promptId)) {
+  const prompt = records.find('prompts', fields.promptId);
+  if (!prompt) {
+    // The sender has parked the prompt. It keeps the link, and offers it again with the prompt.
+    return 'changeRefused';
+  }
+  if (!prompt.fields) {
     // Without a tombstone, the sender would keep its link if the prompt came back.
     records.delete('links', item.recordId);
     return 'changeRefused';

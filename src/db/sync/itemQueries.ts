@@ -78,7 +78,7 @@ const VERSION_JSON = buildJsonRow('promptVersions', [
   'title',
   'body',
 ]);
-const PROMPT_JSON = buildJsonRow('prompts', PROMPT_METADATA_FIELDS);
+export const PROMPT_JSON = buildJsonRow('prompts', PROMPT_METADATA_FIELDS);
 const TAG_JSON = buildJsonRow('tags', ['name', 'color']);
 
 export const HELD_VERSION_IDS = sql`json((

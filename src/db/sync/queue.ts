@@ -9,6 +9,7 @@ import type {
   WriteTransaction,
 } from '../LibraryDatabase';
 import { selectJsonValues } from '../sqlHelpers';
+import { insertItems, PROMPT_JSON, selectLinkItems } from './itemQueries';
 
 /** Small enough for a slow connection. With the largest item added, under MAX_SYNC_MESSAGE_BYTES. */
 const BATCH_TARGET_BYTES = 512 * 1024;
@@ -98,10 +99,24 @@ export async function parkItems(
   }
 }
 
+/** The server refuses every change to a prompt that it lacks, so a parked prompt goes as it is now. */
 export async function requeueParkedItems(tx: WriteTransaction): Promise<void> {
+  // A later deletion is left out: it may come from a device that never received this text.
+  await sql`
+    UPDATE syncParkedItems SET payload = json_set(payload, '$.prompt', ${PROMPT_JSON},
+      '$.prompt.deletedAt', iif(payload ->> '$.prompt.deletedAt' IS NULL, NULL, deletedAt))
+    FROM prompts WHERE prompts.id = recordId AND payload ->> 'action' = 'offerPrompt'
+  `.execute(tx.query);
   await sql`
     INSERT INTO syncQueue (${ITEM_COLUMNS}, payload)
     SELECT ${ITEM_COLUMNS}, payload FROM syncParkedItems ORDER BY position
   `.execute(tx.query);
+  await insertItems(
+    tx,
+    selectLinkItems(
+      'offerLink',
+      sql`prompts.id IN (SELECT recordId FROM syncParkedItems)`,
+    ),
+  );
   await tx.query.deleteFrom('syncParkedItems').execute();
 }
