@@ -30,9 +30,13 @@ export function LibraryMaintenance(): null {
   useAppStateChange(scheduleMaintenance);
   useEffect(() => {
     scheduleMaintenance();
-    return db.subscribe(
+    const unsubscribe = db.subscribe(
       topics => topics.includes('prompts') && scheduleMaintenance(),
     );
+    return () => {
+      unsubscribe();
+      scheduleMaintenance.cancel();
+    };
   }, [db, scheduleMaintenance]);
 
   return null;

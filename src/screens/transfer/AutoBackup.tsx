@@ -17,6 +17,7 @@ export function AutoBackup(): null {
 
   useEffect(() => {
     scheduleBackup();
+    return () => scheduleBackup.cancel();
   }, [scheduleBackup]);
   useAppStateChange(isForeground =>
     isForeground ? scheduleBackup() : scheduleBackup.cancel(),
