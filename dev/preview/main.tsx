@@ -4,6 +4,7 @@ import { App } from '../../App';
 import type { DevAddresses } from '../addresses';
 import { createBrowserServices } from './browserServices';
 import { installFocusTrap } from './focusTrap';
+import { installKeyboardControls } from './keyboardControls';
 
 declare const DEV_ADDRESSES: DevAddresses;
 
@@ -30,6 +31,7 @@ navigator.locks.request('cuefolio-database', async () => {
     history.replaceState(null, '', location.pathname);
   }
   installFocusTrap();
+  installKeyboardControls();
   root.render(<App services={services} />);
   // The lock is held until this promise settles, which is when the tab closes.
   await new Promise(() => {});

@@ -10,12 +10,14 @@ import {
   openView,
 } from '../support/app';
 import {
+  buildNumberedPrompts,
   getBulkButton,
   getCheckbox,
   searchFor,
   selectPrompts,
 } from '../support/library';
 import { expect, test } from '../support/test';
+import { importPrompts } from '../support/transfer';
 
 test.beforeEach(({ page }) => launchWithSampleLibrary(page));
 
@@ -73,4 +75,28 @@ test('a prompt can be selected and moved by keyboard alone', async ({
   await activateByKeyboard(page, getButton(getSheet(page), 'Research'));
 
   await expectToast(page, 'Moved 1 prompt to Research');
+});
+
+test('Space toggles the focused row', async ({ page }) => {
+  await selectPrompts(page, []);
+
+  await getCheckbox(page, 'Launch email').press('Space');
+
+  await expect(getCheckbox(page, 'Launch email')).toBeChecked();
+});
+
+test('Tab follows the order on screen through recycled rows', async ({
+  page,
+}) => {
+  const prompts = buildNumberedPrompts(40);
+  await importPrompts(page, prompts);
+  await searchFor(page, '"body "');
+  await expectView(page, 'All', prompts.length);
+  await selectPrompts(page, ['Prompt 1']);
+
+  for (const { title } of prompts.slice(1)) {
+    await expect(getCheckbox(page, title)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(getCheckbox(page, title)).toBeFocused();
+  }
 });
