@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -8,6 +9,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/layout';
 import { Screen } from './Screen';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScreenToastOutlet } from './ScreenToastOutlet';
 
 interface ScrollScreenProps extends ScreenHeaderProps {
   /** The main button; it stays above the keyboard. */
@@ -24,6 +26,11 @@ export function ScrollScreen({
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const footerStyle = [
+    styles.column,
+    styles.footer,
+    { paddingBottom: bottomInset },
+  ];
 
   return (
     <Screen>
@@ -39,15 +46,19 @@ export function ScrollScreen({
       >
         {children}
       </KeyboardAwareScrollView>
-      {footer ? (
-        <KeyboardStickyView
-          offset={{ opened: bottomInset - SPACING.sm }}
-          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}
-        >
-          {footer}
-        </KeyboardStickyView>
-      ) : null}
+      <KeyboardStickyView
+        offset={{ opened: bottomInset - SPACING.sm }}
+        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        {footer ? (
+          <View style={footerStyle}>
+            <ScreenToastOutlet />
+            {footer}
+          </View>
+        ) : (
+          <ScreenToastOutlet style={footerStyle} />
+        )}
+      </KeyboardStickyView>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { SIGNED_OUT_MESSAGE } from '../api/accountAuthorizer';
+import { SignedOutError } from '../api/accountAuthorizer';
 import { createBackendClient, type BackendClient } from '../api/backendClient';
 import {
   ACCOUNT_STATE_PREFERENCE,
@@ -26,15 +26,15 @@ export function useAccount(): AccountState {
 /** Shows a toast when the session expires, but not again at later launches. */
 function useExpiryNotice(): void {
   const { isExpired } = useAccount();
-  const { showToast } = useToast();
+  const { showError } = useToast();
   const wasExpired = useRef(isExpired);
 
   useEffect(() => {
     if (isExpired && !wasExpired.current) {
-      showToast(SIGNED_OUT_MESSAGE);
+      showError(new SignedOutError());
     }
     wasExpired.current = isExpired;
-  }, [isExpired, showToast]);
+  }, [isExpired, showError]);
 }
 
 export function AccountProvider({ children }: PropsWithChildren): ReactElement {

@@ -3,7 +3,6 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { RoundMenuButton } from '../../components/RoundButton';
-import { ScreenToastOutlet } from '../../components/ScreenToastOutlet';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { TextField } from '../../components/TextField';
 import { useDialogs } from '../../context/DialogContext';
@@ -115,16 +114,13 @@ export function PresetForm({
         )
       }
       footer={
-        <>
-          <ScreenToastOutlet />
-          <Button
-            label="Save"
-            isBusy={save.isPending}
-            // A second tap during the closing transition would create the preset twice.
-            isDisabled={!isFocused}
-            onPress={save.run}
-          />
-        </>
+        <Button
+          label="Save"
+          isBusy={save.isPending}
+          // A second tap during the closing transition would create the preset twice.
+          isDisabled={!isFocused}
+          onPress={save.run}
+        />
       }
     >
       <TextField

@@ -5,7 +5,6 @@ import type { ImproveError } from '../../ai/ImproveError';
 import { PROVIDER_NAMES } from '../../ai/providerMetadata';
 import { Banner } from '../../components/Banner';
 import { Icon } from '../../components/Icon';
-import { ScreenToastOutlet } from '../../components/ScreenToastOutlet';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import { SectionRow } from '../../components/SectionRow';
@@ -84,7 +83,7 @@ export function ProviderSettingsScreen({
   }
 
   return (
-    <ScrollScreen overline="AI" title={name} footer={<ScreenToastOutlet />}>
+    <ScrollScreen overline="AI" title={name}>
       {config?.isKeyUnreadable && (
         <Banner
           tone="danger"

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RoundButton } from '../../components/RoundButton';
 import { SheetContent } from '../../components/SheetContent';
+import { TapGuard } from '../../components/TapGuard';
 import { formatCount } from '../../core/formatCount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUndoableAction } from '../../hooks/useUndoableAction';
@@ -17,7 +18,6 @@ import {
 } from '../../improve/bulkStatus';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
 import { BulkItemRow } from './BulkItemRow';
-import { TapGuard } from './TapGuard';
 
 interface BulkProgressStepProps {
   run: BulkRun;

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { TapGuard } from '../../components/TapGuard';
 import { SPACING } from '../../theme/layout';
-import { TapGuard } from './TapGuard';
 
 interface ButtonRowProps {
   secondary: ComponentProps<typeof Button>;

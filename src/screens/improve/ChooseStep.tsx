@@ -14,10 +14,10 @@ import { Icon } from '../../components/Icon';
 import { SheetContent } from '../../components/SheetContent';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { TextField } from '../../components/TextField';
+import { TapGuard } from '../../components/TapGuard';
 import { useImproveRecipient } from '../../hooks/useImproveRecipient';
 import { getInstructionError } from '../../improve/reviewMessages';
 import { SPACING } from '../../theme/layout';
-import { TapGuard } from './TapGuard';
 import type { ChoiceForm } from './useChoiceForm';
 
 interface ChooseStepProps {

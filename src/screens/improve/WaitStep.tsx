@@ -4,6 +4,7 @@ import { PROVIDER_NAMES } from '../../ai/providerMetadata';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { SheetContent } from '../../components/SheetContent';
+import { TapGuard } from '../../components/TapGuard';
 import { useTheme } from '../../context/ThemeContext';
 import type { ImproveSession } from '../../improve/ImproveSession';
 import { getImproveError, getSentOriginal } from '../../improve/sessionState';
@@ -11,7 +12,6 @@ import { SPACING } from '../../theme/layout';
 import { ButtonRow } from './ButtonRow';
 import { CompareView } from './CompareView';
 import { NoticeBanner } from './NoticeBanner';
-import { TapGuard } from './TapGuard';
 import { useCopyText } from './useCopyText';
 import { useThrottledSessionState } from './useThrottledSessionState';
 

@@ -3,7 +3,6 @@ import { create } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RoundButton } from '../../components/RoundButton';
-import { ScreenToastOutlet } from '../../components/ScreenToastOutlet';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useLibraryDatabase } from '../../context/LibraryContext';
 import { useServices } from '../../context/ServicesContext';
@@ -88,12 +87,7 @@ export function TemplateForm({
           />
         )
       }
-      footer={
-        <>
-          <ScreenToastOutlet />
-          <Button label="Copy" icon="copy-outline" onPress={copy.run} />
-        </>
-      }
+      footer={<Button label="Copy" icon="copy-outline" onPress={copy.run} />}
     >
       {notice !== null && <Banner tone="info" message={notice} />}
       <PagedItems

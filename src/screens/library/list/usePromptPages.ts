@@ -8,6 +8,7 @@ import { useLibraryDatabase } from '../../../context/LibraryContext';
 import type { LibraryQuery } from '../../../core/libraryQuery';
 import type { ChangeTopic } from '../../../db/LibraryDatabase';
 import {
+  DEFAULT_PAGE_SIZE,
   listPrompts,
   type PageCursor,
   type PromptPage,
@@ -26,7 +27,6 @@ export const LIST_TOPICS: ChangeTopic[] = [
 ];
 
 // The first page only has to fill the screen; larger ones keep up with fast scrolling.
-const FIRST_PAGE_SIZE = 30;
 const LATER_PAGE_SIZE = 100;
 
 /** Pages are cached by query, so a slow earlier search can never replace a newer one. */
@@ -40,7 +40,7 @@ export function usePromptPages(
       ...(await listPrompts(db, query, {
         cursor,
         signal,
-        pageSize: cursor ? LATER_PAGE_SIZE : FIRST_PAGE_SIZE,
+        pageSize: cursor ? LATER_PAGE_SIZE : DEFAULT_PAGE_SIZE,
       })),
       query,
     }),

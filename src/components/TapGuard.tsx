@@ -5,13 +5,13 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../theme/layout';
+import { SPACING } from '../theme/layout';
 
 const GUARD_DURATION_MS = 300;
 
 /**
- * Absorbs taps just after mounting. Improve, Stop and Accept replace each other in one position,
- * so such a tap was aimed at the previous button.
+ * Absorbs taps just after mounting. For a button that replaces another in the same position:
+ * such a tap was aimed at the previous one.
  */
 export function TapGuard({ children }: PropsWithChildren): ReactElement {
   const [isActive, setIsActive] = useState(true);
