@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../context/ThemeContext';
-import { RADIUS, SPACING } from '../theme/layout';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme/layout';
 
 const TITLE_WIDTHS = ['52%', '38%', '60%', '44%', '56%'] as const;
 
@@ -26,7 +26,14 @@ export function SkeletonRows(): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  container: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
+  container: {
+    flexGrow: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    overflow: 'hidden',
+  },
   row: { gap: SPACING.md, padding: SPACING.xl },
   line: {
     height: 10,
