@@ -18,7 +18,7 @@ import type { Session } from '../../src/core/authContract';
 import { LOOPBACK_HOST } from '../loopback';
 import { createMemoryStore } from './memoryStore';
 
-export interface MemoryServer extends RunningServer {
+interface MemoryServer extends RunningServer {
   emitChanged: EmitChanged;
 }
 

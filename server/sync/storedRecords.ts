@@ -20,7 +20,7 @@ export interface FieldsByTable {
   links: LinkFields;
 }
 
-export interface FieldWrite {
+interface FieldWrite {
   deviceId: string;
   revision: number;
   updatedAt: number;

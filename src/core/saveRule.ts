@@ -9,7 +9,7 @@ import {
 } from './limits';
 import type { PromptText, PromptVersion } from './records';
 
-export interface SaveResolution {
+interface SaveResolution {
   /** The prompt's text after the save. */
   text: PromptText;
   /** The stored text stays current, and the incoming text becomes a `merge` version. */

@@ -5,7 +5,7 @@ export const VARIABLE_PATTERN = /\{\{\s*([A-Za-z_][A-Za-z0-9_]*)\s*\}\}/g;
 
 const BRACED_TEXT_PATTERN = /\{\{[^{}\n]*\}\}/g;
 
-export interface TemplateSegment {
+interface TemplateSegment {
   /** The source text; for a variable, the whole placeholder. */
   text: string;
   variableName: string | null;

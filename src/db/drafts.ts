@@ -3,7 +3,7 @@ import type { LibraryDatabase } from './LibraryDatabase';
 import type { SaveInput } from './savePrompt';
 
 /** The save that would commit the draft. */
-export type Draft = SaveInput;
+type Draft = SaveInput;
 
 export async function saveDraft(
   db: LibraryDatabase,

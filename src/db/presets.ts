@@ -17,7 +17,7 @@ import type {
 import { enqueuePresetDeletion, enqueuePresetSave } from './sync/enqueue';
 import type { UndoableResult } from './undo';
 
-export type PresetInput = Omit<InstructionPreset, 'id'>;
+type PresetInput = Omit<InstructionPreset, 'id'>;
 
 function parsePresetInput({ name, text }: PresetInput): PresetInput {
   const fields = { name: normalizeName(name), text: normalizeText(text) };

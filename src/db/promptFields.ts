@@ -12,7 +12,7 @@ import type { UndoableResult } from './undo';
 
 type PromptField = 'categoryId' | 'isFavorite' | 'aiImproved' | 'deletedAt';
 
-export interface FieldUpdate<Field extends PromptField> {
+interface FieldUpdate<Field extends PromptField> {
   promptIds: readonly string[];
   field: Field;
   value: PromptsTable[Field];
@@ -20,7 +20,7 @@ export interface FieldUpdate<Field extends PromptField> {
   expectedValue?: PromptsTable[Field];
 }
 
-export interface FieldUpdateResult<Field extends PromptField> {
+interface FieldUpdateResult<Field extends PromptField> {
   changedCount: number;
   /** One update for each distinct earlier value. */
   inverseUpdates: Required<FieldUpdate<Field>>[];

@@ -21,7 +21,7 @@ export interface PromptPage {
   nextCursor: PageCursor | null;
 }
 
-export interface PageOptions {
+interface PageOptions {
   cursor?: PageCursor | null;
   pageSize?: number;
   signal?: AbortSignal;

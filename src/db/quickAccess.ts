@@ -9,7 +9,7 @@ export interface QuickAccessPrompt {
   firstLine: string;
 }
 
-export interface QuickAccessLists {
+interface QuickAccessLists {
   /** Ordered by title. */
   favorites: QuickAccessPrompt[];
   /** The most recently copied first. */

@@ -162,7 +162,7 @@ export function restoreVersion(
   });
 }
 
-export interface BodyReplacement {
+interface BodyReplacement {
   promptId: string;
   body: string;
   /** The body that is being replaced. */

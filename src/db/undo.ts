@@ -25,7 +25,7 @@ export function recordIdChange(db: LibraryDatabase, change: IdChange): void {
 }
 
 /** Maps a category or tag id, as it was when the resolver was created, to its current value. */
-export type IdResolver = <Id extends string | null>(id: Id) => Id;
+type IdResolver = <Id extends string | null>(id: Id) => Id;
 
 export function createIdResolver(db: LibraryDatabase): IdResolver {
   const startIndex = getIdChanges(db).length;

@@ -6,7 +6,7 @@ import {
 } from '../theme/layout';
 import { LARGE_FONT_SCALE } from '../theme/typography';
 
-export interface WindowLayout {
+interface WindowLayout {
   /** Also true on a wider screen when large system text leaves as little room. */
   isNarrow: boolean;
   hasLargeText: boolean;

@@ -34,7 +34,7 @@ import { getSyncState, updateSyncState } from '../db/sync/syncState';
 
 export type SyncConflict = PushResponse['conflicts'][number];
 
-export interface SyncCycle {
+interface SyncCycle {
   /** Must have joined an account. */
   db: LibraryDatabase;
   transport: Pick<SyncTransport, 'push' | 'pull'>;

@@ -30,7 +30,7 @@ const STATES_BY_TASK_STATE: Record<TaskState, SyncStatus['state']> = {
   waitingToRetry: 'retrying',
 };
 
-export interface SyncEngineOptions {
+interface SyncEngineOptions {
   db: LibraryDatabase;
   accountId: string;
   transport: SyncTransport;

@@ -22,14 +22,14 @@ const WRITERS = {
 
 export type ExportFormat = keyof typeof WRITERS;
 
-export interface ExportRequest extends TransferOptions {
+interface ExportRequest extends TransferOptions {
   format: ExportFormat;
   promptIds: readonly string[];
   /** Applies to JSON only. */
   includeVersions: boolean;
 }
 
-export interface ExportedFile {
+interface ExportedFile {
   location: FileLocation;
   mimeType: string;
 }

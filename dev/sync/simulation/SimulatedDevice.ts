@@ -16,13 +16,13 @@ class SimulatedNetworkError extends Error {}
 export type SyncRequest = { push: PushRequest } | { pull: PullRequest };
 
 /** A request that the device is waiting on. `result` is set once the server has answered. */
-export interface PendingRequest {
+interface PendingRequest {
   request: SyncRequest;
   result?: PromiseSettledResult<unknown>;
   settle(result: PromiseSettledResult<unknown>): void;
 }
 
-export interface Draft {
+interface Draft {
   promptId: string;
   base: PromptText;
   text: PromptText;

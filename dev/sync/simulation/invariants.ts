@@ -5,7 +5,7 @@ import { SYNC_TABLES } from '../../../src/core/sync/fields';
 import type { RestorableConnection } from './RestorableConnection';
 import type { LibrarySnapshot } from './snapshots';
 
-export type InvariantName =
+type InvariantName =
   | 'convergence'
   | 'no loss'
   | 'no silent overwrite'

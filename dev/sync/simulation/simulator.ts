@@ -16,19 +16,19 @@ const DEVICE_COUNT = 3;
 const STEP_COUNT = 120;
 const MAX_STEP_DURATION_MS = 60_000;
 
-export interface RunOptions {
+interface RunOptions {
   /** Defaults to a new in-memory store. */
   backend?: SimulationBackend;
   onStep?(description: string, state: SimulationState): void;
 }
 
-export interface RunResult {
+interface RunResult {
   /** The saved titles, bodies and presets that had to survive, and did. */
   checkedTextCount: number;
   conflictCount: number;
 }
 
-export interface Simulator {
+interface Simulator {
   /** Rejects with InvariantError if the run breaks an invariant. Runs must not overlap. */
   runSeed(seed: number, options?: RunOptions): Promise<RunResult>;
   close(): Promise<void>;

@@ -8,7 +8,7 @@ import { readValues } from '../sqlHelpers';
 import type { ListPosition, ListView } from './listView';
 import type { RowFilter } from './rowFilters';
 
-export interface RowRequest {
+interface RowRequest {
   view: ListView;
   filter: RowFilter | null;
   after: ListPosition | null;

@@ -17,7 +17,7 @@ export interface RowFilter {
   selectCandidates(): Promise<SqlFragment | null>;
 }
 
-export interface QueryFilters {
+interface QueryFilters {
   terms: string[];
   /** Every match; null if the query has neither tag filter nor search. */
   combined: RowFilter | null;

@@ -7,7 +7,7 @@ export const CHUNK_BYTES = 1024 * 1024;
 export const NOT_UTF8_MESSAGE =
   'This file isn’t UTF-8 text. Save it as UTF-8 JSON or as “CSV UTF-8” and try again.';
 
-export interface TextChunk {
+interface TextChunk {
   text: string;
   /** The part of the file that has been read; exactly 1 for the last chunk. */
   fraction: number;

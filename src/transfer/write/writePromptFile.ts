@@ -14,7 +14,7 @@ import {
 import type { LibraryOutline } from '../portableRecords';
 import type { ExportedPrompt, FileWriter } from './FileWriter';
 
-export interface WriteRequest extends TransferOptions {
+interface WriteRequest extends TransferOptions {
   location: FileLocation;
   writer: FileWriter;
   outline: LibraryOutline;

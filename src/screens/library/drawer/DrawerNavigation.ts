@@ -4,7 +4,7 @@ import type { LibraryScope } from '../../../core/libraryQuery';
 import type { Tag } from '../../../core/records';
 
 /** What a row asks of the drawer. Rows unmount off screen, so the drawer owns the sheets. */
-export interface DrawerNavigation {
+interface DrawerNavigation {
   openView(scope: LibraryScope, tagIds?: string[]): void;
   showMoveSheet(category: CategoryNode): void;
   showColorSheet(tag: Tag): void;
