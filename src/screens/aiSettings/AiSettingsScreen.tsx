@@ -50,7 +50,7 @@ export function AiSettingsScreen({
           })}
         </Section>
       )}
-      {presets.isPending && <SkeletonRows />}
+      {configs && presets.isPending && <SkeletonRows />}
       {presets.isError && (
         <ErrorState error={presets.error} onRetry={presets.refetch} />
       )}
