@@ -28,7 +28,6 @@ export const tagFilterSchema = z.object({
 export type TagFilter = z.infer<typeof tagFilterSchema>;
 
 export const SORT_FIELDS = ['updated', 'title', 'created'] as const;
-type SortField = (typeof SORT_FIELDS)[number];
 
 export const librarySortSchema = z.object({
   field: z.enum(SORT_FIELDS),
