@@ -133,18 +133,23 @@ export function createSyncService({
     };
 
     const newReceipts = new Map<string, ItemOutcome>();
+    const outcomes = new Map(oldReceipts);
     for (const item of validItems) {
-      newReceipts.set(item.id, await applyItem(context, item));
+      const outcome = await applyItem(context, item);
+      outcomes.set(item.id, outcome);
+      // A change to a record that the server lacks had no effect, and may succeed when it is repeated.
+      if (
+        outcome !== 'changeRefused' ||
+        records.find(item.table, item.recordId)
+      ) {
+        newReceipts.set(item.id, outcome);
+      }
     }
     invalidItems.forEach(item => refuseInvalidItem(records, item));
 
     return {
       ...(await writeChanges(transaction, records, newReceipts)),
-      ...reportOutcomes(
-        items,
-        new Map([...oldReceipts, ...newReceipts]),
-        records,
-      ),
+      ...reportOutcomes(items, outcomes, records),
       invalidItems: invalidItems.map(({ id, errorMessage }) => ({
         id,
         errorMessage,

@@ -177,6 +177,21 @@ describe('an invalid item', () => {
     });
   });
 
+  test('that is accepted after a lost response keeps its prompt’s tags', async () => {
+    const { phone, tablet } = await createSyncedPair();
+    const [promptId] = await addPrompts(phone.db, [{ tags: ['email'] }]);
+    const rejectOffer = createRejectingPush(phone, 'offerPrompt');
+    const push = request =>
+      rejectOffer(request).then(() => Promise.reject(NETWORK_ERROR));
+    await expect(phone.sync({ push })).rejects.toBe(NETWORK_ERROR);
+
+    await syncInOrder(phone, tablet);
+
+    expect((await getPrompt(tablet.db, promptId)).tagIds).toEqual([
+      deriveTagId('email'),
+    ]);
+  });
+
   test('is parked and listed', async () => {
     const { phone } = await parkEdit();
     expect(await readSyncSummary(phone.db)).toMatchObject({
