@@ -1,15 +1,22 @@
 // Lists of names inside one cell: `email, "a, b"` for tags and `Work/"UI/UX"` for a category path.
+import { compact } from 'es-toolkit';
 
 const TAG_SEPARATORS = /[,;|\n]/;
-// The bound on a quoted name keeps an unclosed quote from overflowing the backtracking stack.
-const TAG_PATTERN = /\s*"((?:[^"]|""){0,500})"\s*(?=[,;|\n]|$)|[^,;|\n]+/g;
-const PATH_SEGMENT_PATTERN = /\s*"((?:[^"]|""){0,500})"\s*(?=\/|$)|[^/]+/g;
+// These match a separator, with the quoted name that follows it. Matching a plain name too, or a
+// quoted one of any length, could overflow the backtracking stack.
+const TAG_BOUNDARY_PATTERN =
+  /(?:^|[,;|\n])\s*"((?:[^"]|""){0,500})"\s*(?=[,;|\n]|$)|[,;|\n]\s*/;
+const PATH_BOUNDARY_PATTERN =
+  /(?:^|\/)\s*"((?:[^"]|""){0,500})"\s*(?=\/|$)|\/\s*/;
 const UNCATEGORIZED_PATTERN = /^\s*uncategori[sz]ed\s*$/i;
 
-function splitNames(cell: string, namePattern: RegExp): string[] {
-  return Array.from(
-    cell.matchAll(namePattern),
-    ([plainName, quotedName]) => quotedName?.replaceAll('""', '"') ?? plainName,
+function splitNames(cell: string, boundaryPattern: RegExp): string[] {
+  // `split` returns the captured, quoted names at the odd indexes.
+  const parts: (string | undefined)[] = cell.split(boundaryPattern);
+  return compact(
+    parts.map((part, index) =>
+      index % 2 === 1 ? part?.replaceAll('""', '"') : part,
+    ),
   );
 }
 
@@ -30,7 +37,7 @@ export function joinTagNames(names: readonly string[]): string {
 }
 
 export function splitTagNames(cell: string): string[] {
-  return splitNames(cell, TAG_PATTERN);
+  return splitNames(cell, TAG_BOUNDARY_PATTERN);
 }
 
 export function joinCategoryPath(names: readonly string[]): string {
@@ -40,5 +47,5 @@ export function joinCategoryPath(names: readonly string[]): string {
 }
 
 export function splitCategoryPath(cell: string): string[] {
-  return isUncategorized(cell) ? [] : splitNames(cell, PATH_SEGMENT_PATTERN);
+  return isUncategorized(cell) ? [] : splitNames(cell, PATH_BOUNDARY_PATTERN);
 }
