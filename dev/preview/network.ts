@@ -20,7 +20,11 @@ export function createNetworkMonitor(): NetworkMonitor {
   }
 
   window.addEventListener('online', updateState);
-  window.addEventListener('offline', updateState);
+  window.addEventListener('offline', () => {
+    // A request can fail before the check does, and must already count as offline.
+    onlineStore.setState(false);
+    updateState();
+  });
   updateState();
   return { isOnline: onlineStore.getState, subscribe: onlineStore.subscribe };
 }
